@@ -1,0 +1,39 @@
+import { DAY, HOUR, MINUTE } from "./time.js";
+
+export const RADIUS_KM = { min: 1, max: 100, initial: 10 };
+export const MAX_PINS = 200;
+export const REPORTS_TO_HIDE = 3;
+export const MAX_PAYLOAD_BYTES = 64 * 1024;
+
+export const PHOTO = {
+  maxBytes: 5 * 1024 * 1024,
+  maxPixels: 100_000_000,
+  longEdge: 1280,
+  thumbnailEdge: 320,
+  maxPerPost: 5,
+  unusedLifetimeMs: 7 * DAY,
+};
+
+export const SIGN_IN = {
+  codeDigits: 6,
+  codeLifetimeMs: 10 * MINUTE,
+  codeTries: 5,
+  tokenLifetimeMs: 90 * DAY,
+};
+
+/** Rolling windows: at most `max` uses in any `windowMs`. */
+export const QUOTAS = {
+  posts: { max: 10, windowMs: DAY },
+  reports: { max: 20, windowMs: DAY },
+  uploads: { max: 300, windowMs: DAY },
+  conversations: { max: 100, windowMs: DAY },
+  messages: { max: 120, windowMs: MINUTE },
+  nearbyAlerts: { max: 5, windowMs: DAY },
+  codesPerHour: { max: 5, windowMs: HOUR },
+  codesPerDay: { max: 10, windowMs: DAY },
+  // Loose, because a mobile carrier puts many phones behind one address.
+  signInsPerNetwork: { max: 600, windowMs: HOUR },
+};
+
+export const clampRadiusKm = (radiusKm = RADIUS_KM.initial) =>
+  Math.min(RADIUS_KM.max, Math.max(RADIUS_KM.min, radiusKm));

@@ -1,0 +1,36 @@
+import { field } from "./fields.js";
+
+export const MAX_MESSAGE_LENGTH = 2000;
+export const HISTORY_PAGE = { initial: 50, max: 200 };
+
+export const newConversationSchema = field.object({ postId: field.id });
+
+export const historyQuerySchema = field.object(
+  {
+    after: field.seq,
+    before: field.seq,
+    limit: {
+      type: "integer",
+      minimum: 1,
+      maximum: HISTORY_PAGE.max,
+      default: HISTORY_PAGE.initial,
+    },
+  },
+  [],
+);
+
+export const newMessageSchema = field.object(
+  {
+    channelId: field.id,
+    clientId: field.id,
+    text: { ...field.text(0, MAX_MESSAGE_LENGTH), default: "" },
+    imageUrl: field.orNull(field.photoUrl),
+  },
+  ["channelId", "clientId"],
+);
+
+export const readMarkSchema = field.object({
+  channelId: field.id,
+  seq: field.seq,
+});
+export const typingSchema = field.object({ channelId: field.id });

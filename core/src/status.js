@@ -1,0 +1,53 @@
+import { DAY } from "./time.js";
+
+export const REOPEN_WINDOW_MS = 30 * DAY;
+
+/**
+ * For each category, its statuses in order. `word` names the status and each
+ * move names what happened; both are translation keys. The likeliest move is first.
+ */
+export const STATUS_FLOW = {
+  lost: {
+    open: { word: "lost", moves: { found: "located", resolved: "backHome" } },
+    found: { word: "located", moves: { resolved: "backHome" } },
+    resolved: { word: "resolved", moves: { open: "reopen" } },
+  },
+  found: {
+    open: { word: "found", moves: { resolved: "ownerFound" } },
+    resolved: { word: "resolved", moves: { open: "reopen" } },
+  },
+  adoption: {
+    open: { word: "available", moves: { resolved: "adopted" } },
+    resolved: { word: "resolved", moves: { open: "reopen" } },
+  },
+};
+
+export const statusWord = ({ category, status }) =>
+  STATUS_FLOW[category][status].word;
+
+export const isOnMap = ({ status, visibility }) =>
+  visibility === "visible" && status !== "resolved";
+
+export const hasBeenReopened = ({ history }) =>
+  history.slice(1).some((step) => step.status === "open");
+
+/** The last millisecond at which a resolved post can reopen, or null if it never can. */
+export function reopenDeadline(post) {
+  if (post.status !== "resolved" || post.visibility === "removed") return null;
+  if (hasBeenReopened(post)) return null;
+  return Date.parse(post.history.at(-1).at) + REOPEN_WINDOW_MS;
+}
+
+export function canReopen(post, now) {
+  const deadline = reopenDeadline(post);
+  return deadline !== null && now <= deadline;
+}
+
+/** What the owner may do now: `[{status, outcome}]`, likeliest first. */
+export function allowedMoves(post, now) {
+  if (post.visibility === "removed") return [];
+  if (post.status === "resolved" && !canReopen(post, now)) return [];
+  return Object.entries(STATUS_FLOW[post.category][post.status].moves).map(
+    ([status, outcome]) => ({ status, outcome }),
+  );
+}
