@@ -1,0 +1,22 @@
+import { HOUR } from "@lost-pet-map/core";
+import { forgetExpiredQuotaUses } from "../plugins/quotas.js";
+import { emailSignInRoutes } from "./email-sign-in.js";
+import { profileRoutes } from "./profile.js";
+import { sessionRoutes } from "./session-routes.js";
+
+export { requireSignIn } from "./access.js";
+export { blockedIdsOf } from "./users.js";
+
+export function accounts(app) {
+  emailSignInRoutes(app);
+  sessionRoutes(app);
+  profileRoutes(app);
+
+  app.jobs.every("forget-expired", HOUR, async () => {
+    const now = app.clock();
+    await forgetExpiredQuotaUses(app.db, now);
+    for (const table of ["sessions", "signInCodes"]) {
+      await app.db.deleteFrom(table).where("expiresAt", "<=", now).execute();
+    }
+  });
+}

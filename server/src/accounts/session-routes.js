@@ -1,0 +1,16 @@
+export function sessionRoutes(app) {
+  app.post(
+    "/auth/refresh",
+    { schema: { summary: "Get a newer token for this sign-in" } },
+    (request) => app.signIns.renew(request.user, request.sessionId),
+  );
+
+  app.post(
+    "/auth/sign-out",
+    { schema: { summary: "End this sign-in, its tokens and its sockets" } },
+    async (request, reply) => {
+      await app.signIns.end(request.sessionId);
+      return reply.code(204).send();
+    },
+  );
+}

@@ -1,0 +1,128 @@
+import { createHmac, randomBytes, subtle } from "node:crypto";
+import { SECOND, SIGN_IN } from "@lost-pet-map/core";
+import { jwtVerify, SignJWT } from "jose";
+import { newId } from "../database/index.js";
+import { Refusal } from "../plugins/errors.js";
+import { sessionRoom } from "../realtime/index.js";
+import { presentUser } from "./users.js";
+
+async function loadSecret(db) {
+  // Of several servers that start together, the first one's key stands.
+  await db
+    .insertInto("secrets")
+    .values({ name: "signing-key", value: randomBytes(32).toString("hex") })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  const { value } = await db
+    .selectFrom("secrets")
+    .select("value")
+    .where("name", "=", "signing-key")
+    .executeTakeFirst();
+  return Buffer.from(value, "hex");
+}
+
+/** A sign-in is a row in `sessions`. Its tokens name it, so deleting the row ends them all. */
+export async function createSignIns(app) {
+  const { db, clock } = app;
+  const secret = await loadSecret(db);
+  const key = await subtle.importKey(
+    "raw",
+    secret,
+    { name: "HMAC", hash: "SHA-256" },
+    false,
+    ["sign", "verify"],
+  );
+
+  const grant = async (user, sessionId, expiresAt) => ({
+    token: await new SignJWT({ role: user.role, sid: sessionId })
+      .setProtectedHeader({ alg: "HS256", typ: "JWT" })
+      .setSubject(user.id)
+      .setIssuedAt(Math.floor((expiresAt - SIGN_IN.tokenLifetimeMs) / SECOND))
+      .setExpirationTime(Math.floor(expiresAt / SECOND))
+      .sign(key),
+    user: await presentUser(db, user),
+  });
+
+  /** The user of a sign-in that still stands. */
+  async function confirm({ sessionId, expiresAt }) {
+    const user = await db
+      .selectFrom("sessions")
+      .innerJoin("users", "users.id", "sessions.userId")
+      .selectAll("users")
+      .where("sessions.id", "=", sessionId)
+      .where("suspendedAt", "is", null)
+      .where("deletedAt", "is", null)
+      .executeTakeFirst();
+    if (!user || expiresAt <= clock()) throw new Refusal("unauthorized");
+    return user;
+  }
+
+  return {
+    confirm,
+
+    /** A keyed hash, to recognise an address or a code without storing it. */
+    fingerprint: (text) =>
+      createHmac("sha256", secret)
+        .update(`fingerprint:${text}`)
+        .digest("base64url"),
+
+    async identify(token) {
+      const { payload } = await jwtVerify(token, key, {
+        algorithms: ["HS256"],
+        currentDate: new Date(clock()),
+      }).catch(() => {
+        throw new Refusal("unauthorized");
+      });
+      const signIn = {
+        userId: payload.sub,
+        sessionId: payload.sid,
+        expiresAt: payload.exp * SECOND,
+      };
+      return { ...signIn, user: await confirm(signIn) };
+    },
+
+    /** With `reuse`, a sign-in that still stands gives its first token again. */
+    async begin(user, { reuse = false } = {}) {
+      if (user.suspendedAt !== null) throw new Refusal("account_suspended");
+      const now = clock();
+      let session =
+        reuse &&
+        (await db
+          .selectFrom("sessions")
+          .selectAll()
+          .where("userId", "=", user.id)
+          .where("createdAt", ">", now + SECOND - SIGN_IN.tokenLifetimeMs)
+          .orderBy("createdAt")
+          .executeTakeFirst());
+      if (!session) {
+        session = {
+          id: newId(),
+          userId: user.id,
+          createdAt: now,
+          expiresAt: now + SIGN_IN.tokenLifetimeMs,
+        };
+        await db.insertInto("sessions").values(session).execute();
+      }
+      return grant(
+        user,
+        session.id,
+        session.createdAt + SIGN_IN.tokenLifetimeMs,
+      );
+    },
+
+    async renew(user, sessionId) {
+      const expiresAt = clock() + SIGN_IN.tokenLifetimeMs;
+      await db
+        .updateTable("sessions")
+        .set({ expiresAt })
+        .where("id", "=", sessionId)
+        .execute();
+      return grant(user, sessionId, expiresAt);
+    },
+
+    async end(sessionId) {
+      await db.deleteFrom("sessions").where("id", "=", sessionId).execute();
+      app.io.in(sessionRoom(sessionId)).disconnectSockets();
+    },
+  };
+}

@@ -1,0 +1,64 @@
+import { MAX_PAYLOAD_BYTES } from "@lost-pet-map/core";
+import Fastify from "fastify";
+import { accounts, requireSignIn } from "./accounts/index.js";
+import { openDatabase } from "./database/index.js";
+import { addJobQueue } from "./jobs/index.js";
+import { handleErrors, sendError } from "./plugins/errors.js";
+import { addHttpBasics } from "./plugins/http.js";
+import { loggerOptions } from "./plugins/logging.js";
+import { addMail } from "./plugins/mail.js";
+import { addOpenApi } from "./plugins/openapi.js";
+import { serviceRoutes } from "./plugins/service-routes.js";
+import { compileRouteValidator } from "./plugins/validation.js";
+import { serveWebApp } from "./plugins/web-app.js";
+import { addRealtime } from "./realtime/index.js";
+
+// One line a feature. Each takes the app and adds its routes, events and jobs.
+const FEATURES = [
+  serviceRoutes,
+  accounts,
+  // media
+  // posts
+  // moderation
+
+  // places
+  // nearby
+
+  // chat
+  // notifications
+  serveWebApp,
+];
+
+/**
+ * Builds the whole server, ready to listen. `clock` gives the time in
+ * milliseconds, and `output` takes the logs and any mail that is printed.
+ */
+export async function buildServer(
+  settings,
+  { clock = Date.now, output = process.stdout } = {},
+) {
+  const app = Fastify({
+    logger: loggerOptions(settings, output),
+    bodyLimit: MAX_PAYLOAD_BYTES,
+    trustProxy: (_address, hop) => hop < settings.trustProxy,
+    frameworkErrors: sendError,
+  });
+  app.decorate("settings", settings);
+  app.decorate("clock", clock);
+  app.decorate("publicUrl", () => settings.publicUrl ?? app.listeningOrigin);
+  app.decorate("db", await openDatabase(settings, app.log));
+  // Close hooks run in reverse, so the database outlives all that use it.
+  app.addHook("onClose", () => app.db.destroy());
+
+  app.setValidatorCompiler(compileRouteValidator);
+  handleErrors(app);
+  await addHttpBasics(app);
+  await addOpenApi(app);
+  addMail(app, output);
+  addJobQueue(app);
+  await requireSignIn(app);
+  await addRealtime(app);
+
+  for (const feature of FEATURES) await feature(app);
+  return app;
+}

@@ -1,0 +1,42 @@
+import { randomBytes } from "node:crypto";
+import { Kysely, Migrator, PostgresAdapter, sql } from "kysely";
+import { migrations } from "./migrations/index.js";
+import { postgresDialect } from "./postgres.js";
+import { sqliteDialect } from "./sqlite.js";
+
+export const newId = () => randomBytes(15).toString("base64url");
+
+export const isPostgres = (db) =>
+  db.getExecutor().adapter instanceof PostgresAdapter;
+
+/**
+ * Makes transactions that name the same key run one after another, on every
+ * server. On SQLite they all do already.
+ */
+export async function lock(trx, key) {
+  if (isPostgres(trx)) {
+    await sql`select pg_advisory_xact_lock(hashtextextended(${key}, 0))`.execute(
+      trx,
+    );
+  }
+}
+
+/** Connects to the database that the settings name, and brings its tables up to date. */
+export async function openDatabase(settings, log) {
+  const db = new Kysely({
+    dialect: settings.databaseUrl
+      ? postgresDialect(settings.databaseUrl, log)
+      : sqliteDialect(settings.dataDir),
+  });
+  const provider = { getMigrations: async () => migrations };
+  const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  if (error) {
+    await db.destroy();
+    const setting = settings.databaseUrl ? "DATABASE_URL" : "DATA_DIR";
+    throw new Error(
+      `the database in ${setting} did not open: ${error.message || error.code}`,
+      { cause: error },
+    );
+  }
+  return db;
+}

@@ -1,0 +1,46 @@
+import fs from "node:fs";
+import path from "node:path";
+import Database from "better-sqlite3";
+import {
+  CompiledQuery,
+  SqliteAdapter,
+  SqliteDialect,
+  SqliteDriver,
+} from "kysely";
+
+export const sqliteFile = (dataDir) => path.join(dataDir, "database.sqlite");
+
+// Taking the write lock first lets a transaction wait for an admin command
+// in another process, where upgrading from a read would fail at once.
+class WriteFirstDriver extends SqliteDriver {
+  async beginTransaction(connection) {
+    await connection.executeQuery(CompiledQuery.raw("begin immediate"));
+  }
+}
+
+// SQLite can roll back DDL, so a migration that is cut short leaves nothing behind.
+class AtomicMigrationAdapter extends SqliteAdapter {
+  get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+function open(dataDir) {
+  // The database holds the token-signing key, so only its owner may read it.
+  fs.mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  fs.closeSync(fs.openSync(sqliteFile(dataDir), "a", 0o600));
+  const database = new Database(sqliteFile(dataDir));
+  database.pragma("journal_mode = WAL");
+  // In WAL mode anything less acknowledges commits that a power cut loses.
+  database.pragma("synchronous = FULL");
+  database.pragma("secure_delete = ON");
+  return database;
+}
+
+export function sqliteDialect(dataDir) {
+  const config = { database: async () => open(dataDir) };
+  return Object.assign(new SqliteDialect(config), {
+    createDriver: () => new WriteFirstDriver(config),
+    createAdapter: () => new AtomicMigrationAdapter(),
+  });
+}

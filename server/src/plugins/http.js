@@ -1,0 +1,38 @@
+import compress from "@fastify/compress";
+import cors from "@fastify/cors";
+import helmet from "@fastify/helmet";
+
+// The web map's base layer when it has a key, and crash reports when they have a DSN.
+const GOOGLE = [
+  "https://*.googleapis.com",
+  "https://*.gstatic.com",
+  "https://*.google.com",
+];
+const SENTRY = "https://*.sentry.io";
+
+export async function addHttpBasics(app) {
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      directives: {
+        // Ajv compiles the forms' schemas into functions.
+        scriptSrc: ["'self'", "'unsafe-eval'", ...GOOGLE],
+        imgSrc: ["'self'", "data:", "blob:", ...GOOGLE],
+        connectSrc: ["'self'", "data:", "blob:", SENTRY, ...GOOGLE],
+        // A phone on the same network reaches a development server over plain HTTP.
+        upgradeInsecureRequests: null,
+      },
+    },
+    crossOriginResourcePolicy: { policy: "cross-origin" },
+    referrerPolicy: { policy: "strict-origin" },
+  });
+  // Any origin may call: a request carries a bearer token, never a cookie.
+  await app.register(cors, {
+    methods: ["GET", "POST", "PATCH", "DELETE"],
+    exposedHeaders: ["retry-after"],
+    maxAge: 7200,
+  });
+  await app.register(compress, {
+    encodings: ["gzip"],
+    globalDecompression: false,
+  });
+}

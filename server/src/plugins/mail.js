@@ -1,0 +1,25 @@
+import nodemailer from "nodemailer";
+
+const PATIENCE_MS = 10_000;
+
+/** Adds `app.sendMail({to, subject, text})`. Mail is plain text, so users' words stay words. */
+export function addMail(app, output) {
+  const { smtpUrl, mailFrom } = app.settings;
+  if (!smtpUrl) {
+    app.decorate("sendMail", async ({ to, subject, text }) => {
+      output.write(
+        `Mail to ${to}: ${subject}\n${text.replace(/^/gm, "  | ")}\n`,
+      );
+    });
+    return;
+  }
+  const transport = nodemailer.createTransport({
+    url: smtpUrl,
+    connectionTimeout: PATIENCE_MS,
+    greetingTimeout: PATIENCE_MS,
+    socketTimeout: 2 * PATIENCE_MS,
+  });
+  app.decorate("sendMail", (mail) =>
+    transport.sendMail({ from: mailFrom, ...mail }),
+  );
+}

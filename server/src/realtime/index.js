@@ -1,0 +1,100 @@
+import { setTimeout as sleep } from "node:timers/promises";
+import { DAY, MAX_PAYLOAD_BYTES } from "@lost-pet-map/core";
+import { createAdapter } from "@socket.io/postgres-adapter";
+import { Server } from "socket.io";
+import { createPool } from "../database/postgres.js";
+import { toRefusal } from "../plugins/errors.js";
+import { compileCheck } from "../plugins/validation.js";
+
+export const userRoom = (userId) => `user:${userId}`;
+export const sessionRoom = (sessionId) => `session:${sessionId}`;
+
+async function shareBetweenServers(app, io) {
+  const pool = createPool(app.settings.databaseUrl, app.log);
+  const errorHandler = (err) =>
+    app.log.warn({ err }, "a broadcast to other servers failed");
+  io.adapter(createAdapter(pool, { errorHandler }));
+  app.addHook("onClose", () => pool.end());
+  // Until the adapter listens it misses broadcasts and cannot be closed. It has no ready signal.
+  while (!io.of("/").adapter.client.client) await sleep(10);
+}
+
+function closeAtExpiry(app, socket) {
+  const remainingMs = socket.data.expiresAt - app.clock();
+  if (remainingMs <= 0) return socket.disconnect(true);
+  // A timer cannot span the token's 90 days.
+  socket.data.expiryTimer = setTimeout(
+    closeAtExpiry,
+    Math.min(remainingMs, DAY),
+    app,
+    socket,
+  );
+}
+
+/** Adds `app.io`, on which every socket is signed in, and `app.onSocketEvent`. */
+export async function addRealtime(app) {
+  const io = new Server(app.server, {
+    serveClient: false,
+    maxHttpBufferSize: MAX_PAYLOAD_BYTES,
+    cors: { origin: "*" },
+  });
+  if (app.settings.databaseUrl) await shareBetweenServers(app, io);
+  const events = new Map();
+
+  async function answer(socket, { check, confirmsSignIn, handler }, payload) {
+    try {
+      const invalid = check(payload);
+      if (invalid) throw invalid;
+      // A sign-out on another server may not have reached this one.
+      if (!confirmsSignIn) await app.signIns.confirm(socket.data);
+      return { ok: true, ...(await handler(payload, socket)) };
+    } catch (error) {
+      return { ok: false, ...toRefusal(error, app.log).body };
+    }
+  }
+
+  io.use((socket, next) => {
+    app.signIns.identify(socket.handshake.auth.token).then(
+      ({ userId, sessionId, expiresAt }) => {
+        socket.data = { userId, sessionId, expiresAt };
+        next();
+      },
+      (error) => {
+        const { body } = toRefusal(error, app.log);
+        next(Object.assign(new Error(body.message), { data: body }));
+      },
+    );
+  });
+
+  io.on("connection", (socket) => {
+    socket.join([
+      userRoom(socket.data.userId),
+      sessionRoom(socket.data.sessionId),
+    ]);
+    closeAtExpiry(app, socket);
+    socket.on("disconnect", () => clearTimeout(socket.data.expiryTimer));
+    socket.onAny(async (name, ...args) => {
+      if (!events.has(name)) return;
+      const acknowledge = typeof args.at(-1) === "function" ? args.pop() : null;
+      const result = await answer(socket, events.get(name), args[0]);
+      acknowledge?.(result);
+      if (result.code === "unauthorized") socket.disconnect();
+    });
+  });
+
+  app.decorate("io", io);
+  /**
+   * `handler(payload, socket)` gets a valid payload, and what it returns joins the
+   * acknowledgement. With `confirmsSignIn` it is called in order of arrival, and
+   * must check the sign-in itself.
+   */
+  app.decorate("onSocketEvent", (name, { schema, confirmsSignIn }, handler) => {
+    events.set(name, { check: compileCheck(schema), confirmsSignIn, handler });
+  });
+
+  // Closing the transport, unlike a disconnect, leaves clients free to reconnect.
+  app.addHook("preClose", async () => {
+    io.engine.close();
+    await io.of("/").adapter.close();
+  });
+}

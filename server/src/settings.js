@@ -1,0 +1,76 @@
+import path from "node:path";
+import envSchema from "env-schema";
+
+const address = (...schemes) => ({
+  type: "string",
+  pattern: `^(${schemes.join("|")})://.+`,
+});
+
+const schema = {
+  type: "object",
+  properties: {
+    NODE_ENV: { type: "string" },
+    PORT: { type: "integer", minimum: 0, maximum: 65535, default: 4000 },
+    HOST: { type: "string", default: "127.0.0.1" },
+    DATA_DIR: { type: "string", default: "./data" },
+    DATABASE_URL: address("postgres", "postgresql"),
+    S3_URL: { type: "string", pattern: "^https?://[^:]+:.+@[^/]+/[^/]+/?$" },
+    PUBLIC_URL: address("http", "https"),
+    SMTP_URL: address("smtp", "smtps"),
+    MAIL_FROM: { type: "string", pattern: "@" },
+    GOOGLE_CLIENT_IDS: { type: "string", default: "" },
+    TRUST_PROXY: { type: "integer", minimum: 0, default: 0 },
+    AUTH_STAND_IN: { type: "string", enum: ["0", "1"], default: "0" },
+    LOG_LEVEL: {
+      type: "string",
+      enum: ["debug", "info", "warn", "error", "silent"],
+      default: "info",
+    },
+  },
+};
+
+const LOOPBACK = /^(localhost|::1|127(\.\d{1,3}){3})$/;
+
+function findConflict(env) {
+  const production = env.NODE_ENV === "production";
+  const standIn = env.AUTH_STAND_IN === "1";
+  if (standIn && production)
+    return "AUTH_STAND_IN cannot be used under NODE_ENV=production";
+  if (standIn && !LOOPBACK.test(env.HOST))
+    return "AUTH_STAND_IN needs a loopback HOST, since it lets anyone sign in as anyone";
+  if (production && !env.SMTP_URL)
+    return "SMTP_URL is required under NODE_ENV=production";
+  if (production && !env.PUBLIC_URL)
+    return "PUBLIC_URL is required under NODE_ENV=production";
+  if (env.SMTP_URL && !env.MAIL_FROM)
+    return "MAIL_FROM is required with SMTP_URL";
+  const malformed = ["PUBLIC_URL", "SMTP_URL", "S3_URL"].find(
+    (name) => env[name] && !URL.canParse(env[name]),
+  );
+  return malformed && `${malformed} is not a valid URL`;
+}
+
+/** Reads the environment, and throws an error that names the setting that is wrong. */
+export function readSettings(environment) {
+  const data = Object.fromEntries(
+    Object.entries(environment).filter(([, value]) => value !== ""),
+  );
+  const env = envSchema({ schema, data, env: false });
+  const conflict = findConflict(env);
+  if (conflict) throw new Error(conflict);
+
+  return {
+    port: env.PORT,
+    host: env.HOST,
+    dataDir: path.resolve(env.DATA_DIR),
+    databaseUrl: env.DATABASE_URL,
+    s3Url: env.S3_URL,
+    publicUrl: env.PUBLIC_URL?.replace(/\/+$/, ""),
+    smtpUrl: env.SMTP_URL,
+    mailFrom: env.MAIL_FROM,
+    googleClientIds: env.GOOGLE_CLIENT_IDS.split(/[\s,]+/).filter(Boolean),
+    trustProxy: env.TRUST_PROXY,
+    authStandIn: env.AUTH_STAND_IN === "1",
+    logLevel: env.LOG_LEVEL,
+  };
+}

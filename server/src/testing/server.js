@@ -1,0 +1,136 @@
+import { randomBytes } from "node:crypto";
+import { once } from "node:events";
+import fs from "node:fs/promises";
+import os from "node:os";
+import path from "node:path";
+import pg from "pg";
+import { io } from "socket.io-client";
+import { buildServer } from "../build-server.js";
+import { readSettings } from "../settings.js";
+
+const uniqueName = () => `t${randomBytes(6).toString("hex")}`;
+
+async function administer(statement) {
+  const client = new pg.Client(process.env.TEST_DATABASE_URL);
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+}
+
+/** An empty folder, and an empty PostgreSQL database when TEST_DATABASE_URL names a server. */
+export async function createScratchStorage() {
+  const env = {
+    DATA_DIR: await fs.mkdtemp(path.join(os.tmpdir(), "lost-pet-map-")),
+  };
+  const database = process.env.TEST_DATABASE_URL && uniqueName();
+  if (database) {
+    await administer(`create database ${database}`);
+    env.DATABASE_URL = new URL(
+      `/${database}`,
+      process.env.TEST_DATABASE_URL,
+    ).href;
+  }
+  async function remove() {
+    if (database) await administer(`drop database ${database} with (force)`);
+    await fs.rm(env.DATA_DIR, { recursive: true, force: true });
+  }
+  return { env, remove };
+}
+
+/** Calls the API at `origin` as the holder of `token`. Each call gives `{status, body, headers}`. */
+export function apiClient(origin, token) {
+  const call = (method) => async (url, body) => {
+    const isJson = body !== undefined && !(body instanceof FormData);
+    const response = await fetch(origin + url, {
+      method,
+      headers: {
+        // A kept connection would be dead after a restart.
+        connection: "close",
+        ...(token && { authorization: `Bearer ${token}` }),
+        ...(isJson && { "content-type": "application/json" }),
+      },
+      body: isJson ? JSON.stringify(body) : body,
+    });
+    const gotJson = response.headers.get("content-type")?.includes("json");
+    return {
+      status: response.status,
+      headers: response.headers,
+      body: gotJson
+        ? await response.json()
+        : Buffer.from(await response.arrayBuffer()),
+    };
+  };
+  return {
+    origin,
+    token,
+    get: call("GET"),
+    post: call("POST"),
+    patch: call("PATCH"),
+    delete: call("DELETE"),
+  };
+}
+
+/** Signs a new member in through the stand-in. A null `displayName` leaves it unset. */
+export async function signIn(
+  origin,
+  displayName = "Member",
+  email = `${uniqueName()}@example.com`,
+) {
+  const { body } = await apiClient(origin).post("/auth/email/verify", {
+    email,
+    code: "000000",
+  });
+  const client = apiClient(origin, body.token);
+  if (displayName) await client.patch("/users/me", { displayName });
+  return { ...client, id: body.user.id, email };
+}
+
+export async function connectSocket({ origin, token }) {
+  const socket = io(origin, {
+    auth: { token },
+    transports: ["websocket"],
+    reconnection: false,
+    forceNew: true,
+  });
+  await new Promise((resolve, reject) =>
+    socket.once("connect", resolve).once("connect_error", reject),
+  );
+  return socket;
+}
+
+export const nextEvent = async (socket, name) =>
+  (await once(socket, name, { signal: AbortSignal.timeout(15_000) }))[0];
+
+/**
+ * A real server on a free port, stopped when the test `t` ends. Its clock
+ * stands still until `advance(ms)` moves it.
+ */
+export async function startServer(t, env = {}) {
+  const storage = await createScratchStorage();
+  const settings = readSettings({ AUTH_STAND_IN: "1", ...storage.env, ...env });
+  let now = Date.now();
+  const printed = [];
+  const output = { write: (text) => printed.push(text) };
+
+  const server = {
+    printed,
+    now: () => now,
+    advance: (ms) => (now += ms),
+    signIn: (displayName, email) => signIn(server.origin, displayName, email),
+    async restart() {
+      await server.app.close();
+      await listen(Number(new URL(server.origin).port));
+    },
+  };
+  async function listen(port) {
+    server.app = await buildServer(settings, { clock: server.now, output });
+    server.origin = await server.app.listen({ host: "127.0.0.1", port });
+    server.guest = apiClient(server.origin);
+  }
+
+  t.after(async () => {
+    await server.app?.close();
+    await storage.remove();
+  });
+  await listen(0);
+  return server;
+}
