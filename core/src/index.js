@@ -9,3 +9,4 @@ export * from "./status.js";
 export * from "./time.js";
 export * from "./validation.js";
 export * from "./vocabulary.js";
+export * from "./words.js";

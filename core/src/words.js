@@ -1,0 +1,31 @@
+/** The words for a post's fixed choices, which the app and the public page both show. */
+export const WORDS = {
+  en: {
+    category: { lost: "Lost", found: "Found", adoption: "Adoption" },
+    status: {
+      lost: "Lost",
+      located: "Found (pet located)",
+      found: "Found",
+      available: "Available",
+      resolved: "Resolved",
+    },
+    species: { dog: "Dog", cat: "Cat", other: "Other animal" },
+    sex: { male: "Male", female: "Female", unknown: "Unknown" },
+    size: { small: "Small", medium: "Medium", large: "Large" },
+    unknownArea: "Unknown area",
+  },
+  pt: {
+    category: { lost: "Perdido", found: "Encontrado", adoption: "Adoção" },
+    status: {
+      lost: "Perdido",
+      located: "Encontrado (pet localizado)",
+      found: "Encontrado",
+      available: "Disponível",
+      resolved: "Resolvido",
+    },
+    species: { dog: "Cachorro", cat: "Gato", other: "Outro animal" },
+    sex: { male: "Macho", female: "Fêmea", unknown: "Não sei" },
+    size: { small: "Pequeno", medium: "Médio", large: "Grande" },
+    unknownArea: "Área desconhecida",
+  },
+};
