@@ -45,9 +45,17 @@ export function canReopen(post, now) {
 
 /** What the owner may do now: `[{status, outcome}]`, likeliest first. */
 export function allowedMoves(post, now) {
-  if (post.visibility === "removed") return [];
-  if (post.status === "resolved" && !canReopen(post, now)) return [];
-  return Object.entries(STATUS_FLOW[post.category][post.status].moves).map(
-    ([status, outcome]) => ({ status, outcome }),
-  );
+  return Object.entries(STATUS_FLOW[post.category][post.status].moves)
+    .map(([status, outcome]) => ({ status, outcome }))
+    .filter((move) => !moveProblem(post, move, now));
+}
+
+/** Why a change `{status, from?}` is refused, as the API's error code, or null if it is allowed. */
+export function moveProblem(post, { status, from = post.status }, now) {
+  if (post.visibility === "removed") return "post_removed";
+  if (from !== post.status) return "status_conflict";
+  if (!STATUS_FLOW[post.category][post.status].moves[status])
+    return "move_not_allowed";
+  if (post.status !== "resolved" || canReopen(post, now)) return null;
+  return hasBeenReopened(post) ? "reopen_used" : "reopen_expired";
 }

@@ -3,6 +3,7 @@ import Fastify from "fastify";
 import { accounts, requireSignIn } from "./accounts/index.js";
 import { openDatabase } from "./database/index.js";
 import { addJobQueue } from "./jobs/index.js";
+import { media } from "./media/index.js";
 import { handleErrors, sendError } from "./plugins/errors.js";
 import { addHttpBasics } from "./plugins/http.js";
 import { loggerOptions } from "./plugins/logging.js";
@@ -17,7 +18,7 @@ import { addRealtime } from "./realtime/index.js";
 const FEATURES = [
   serviceRoutes,
   accounts,
-  // media
+  media,
   // posts
   // moderation
 

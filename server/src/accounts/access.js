@@ -1,8 +1,6 @@
 import { Refusal } from "../plugins/errors.js";
+import { bearerToken } from "../plugins/http.js";
 import { createSignIns } from "./sign-ins.js";
-
-export const bearerToken = (request) =>
-  /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
 
 /**
  * Guards every route by its `config.access`: "public", "member" (the default),

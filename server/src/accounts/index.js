@@ -5,7 +5,7 @@ import { profileRoutes } from "./profile.js";
 import { sessionRoutes } from "./session-routes.js";
 
 export { requireSignIn } from "./access.js";
-export { blockedIdsOf } from "./users.js";
+export { blockedIdsOf, lockAccount } from "./users.js";
 
 export function accounts(app) {
   emailSignInRoutes(app);

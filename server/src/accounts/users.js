@@ -1,5 +1,25 @@
 import { isoTime, RADIUS_KM } from "@lost-pet-map/core";
-import { newId } from "../database/index.js";
+import { lock, newId } from "../database/index.js";
+import { Refusal } from "../plugins/errors.js";
+
+export const accountLockKey = (userId) => `account:${userId}`;
+
+/**
+ * Gives the user's row, and holds off their other writes, their deletion and
+ * their suspension until `trx` ends. Take it before any lock on a post.
+ */
+export async function lockAccount(trx, userId) {
+  await lock(trx, accountLockKey(userId));
+  const user = await trx
+    .selectFrom("users")
+    .selectAll()
+    .where("id", "=", userId)
+    .where("suspendedAt", "is", null)
+    .where("deletedAt", "is", null)
+    .executeTakeFirst();
+  if (!user) throw new Refusal("unauthorized");
+  return user;
+}
 
 export async function blockedIdsOf(db, userId) {
   const blocks = await db

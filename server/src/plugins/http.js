@@ -10,6 +10,9 @@ const GOOGLE = [
 ];
 const SENTRY = "https://*.sentry.io";
 
+export const bearerToken = (request) =>
+  /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
+
 export async function addHttpBasics(app) {
   await app.register(helmet, {
     contentSecurityPolicy: {

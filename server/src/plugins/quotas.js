@@ -31,5 +31,14 @@ export async function spendQuota(trx, quota, subject, now) {
     .execute();
 }
 
+/** Gives back what was spent at `spentAt`, for work that then failed outside its transaction. */
+export const refundQuota = (trx, quota, subject, spentAt) =>
+  trx
+    .deleteFrom("quotaUses")
+    .where("subject", "=", subject)
+    .where("quota", "=", quota)
+    .where("expiresAt", "=", spentAt + QUOTAS[quota].windowMs)
+    .execute();
+
 export const forgetExpiredQuotaUses = (db, now) =>
   db.deleteFrom("quotaUses").where("expiresAt", "<=", now).execute();

@@ -1,3 +1,4 @@
+import { sql } from "kysely";
 import { belongsTo, index, initially, primary, required } from "./columns.js";
 
 export async function up(db) {
@@ -24,6 +25,7 @@ export async function up(db) {
     .addColumn("areaName", "text", required)
     .addColumn("photoUrls", "text", required)
     .addColumn("status", "text", initially("open"))
+    // Each step is {status, at, clientId?}, so that a repeated change is recognised.
     .addColumn("history", "text", required)
     .addColumn("visibility", "text", initially("visible"))
     .addColumn("reportCount", "integer", initially(0))
@@ -31,15 +33,17 @@ export async function up(db) {
     .addColumn("updatedAt", "bigint", required)
     .execute();
   await index(db, "posts", ["ownerId", "createdAt"]).execute();
+  await index(db, "posts", ["updatedAt"])
+    .where(sql.ref("visibility"), "=", "hidden")
+    .execute();
 
   // Outlives its post, so that a late retry cannot publish a deleted one again.
   await db.schema
     .createTable("postReceipts")
     .addColumn("userId", "text", belongsTo("users"))
-    .addColumn("kind", "text", required)
     .addColumn("clientId", "text", required)
     .addColumn("postId", "text", required)
-    .addPrimaryKeyConstraint("postReceipts_key", ["userId", "kind", "clientId"])
+    .addPrimaryKeyConstraint("postReceipts_key", ["userId", "clientId"])
     .execute();
 
   await db.schema

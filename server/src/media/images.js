@@ -1,0 +1,59 @@
+import os from "node:os";
+import { PHOTO } from "@lost-pet-map/core";
+import pLimit from "p-limit";
+import sharp from "sharp";
+import { Refusal } from "../plugins/errors.js";
+
+export const MAX_THUMBNAIL_BYTES = 15_000;
+const THUMBNAIL_QUALITIES = [65, 50, 38, 25, 12];
+const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
+const HEIC_BRAND = /^ftyp(hei[cmsx]|hev[cx]|m[is]f1)$/;
+
+// Image work leaves a core for chat, and two of Node's four worker threads
+// for files and token checks.
+sharp.concurrency(1);
+sharp.cache(false);
+const inTurn = pLimit(os.availableParallelism() > 2 ? 2 : 1);
+
+const refuseAsDamaged = () => {
+  throw new Refusal("damaged_photo");
+};
+
+/** Refuses what the header alone shows to be unfit, before any pixel is decoded. */
+export async function checkHeader(bytes) {
+  // sharp would also decode SVG, TIFF and more.
+  if (!bytes.subarray(0, 3).equals(JPEG_SIGNATURE)) {
+    const isHeic = HEIC_BRAND.test(bytes.toString("latin1", 4, 12));
+    throw new Refusal(isHeic ? "heic_photo" : "not_jpeg");
+  }
+  const { width, height } = await sharp(bytes, { limitInputPixels: false })
+    .metadata()
+    .catch(refuseAsDamaged);
+  if (width * height > PHOTO.maxPixels) throw new Refusal("too_many_pixels");
+}
+
+const fitWithin = (image, edge) =>
+  image.resize(edge, edge, { fit: "inside", withoutEnlargement: true });
+
+async function makeThumbnail(photo) {
+  let thumbnail;
+  for (const quality of THUMBNAIL_QUALITIES) {
+    thumbnail = await fitWithin(sharp(photo), PHOTO.thumbnailEdge)
+      .jpeg({ quality, mozjpeg: true })
+      .toBuffer();
+    if (thumbnail.length <= MAX_THUMBNAIL_BYTES) break;
+  }
+  return thumbnail;
+}
+
+/** The `full` photo and its `thumb`, upright. sharp writes no metadata unless asked to. */
+export const renderSizes = (bytes) =>
+  inTurn(async () => {
+    // Some cameras write files that draw warnings and yet decode whole.
+    const upright = sharp(bytes, { failOn: "error", autoOrient: true });
+    const full = await fitWithin(upright, PHOTO.longEdge)
+      .jpeg({ quality: 80, progressive: true })
+      .toBuffer()
+      .catch(refuseAsDamaged);
+    return { full, thumb: await makeThumbnail(full) };
+  });

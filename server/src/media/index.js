@@ -1,0 +1,24 @@
+import { HOUR } from "@lost-pet-map/core";
+import { downloadRoute } from "./download.js";
+import { DELETE_FILES_JOB, discardExpiredUploads } from "./photos.js";
+import { fileNames, openPhotoStore } from "./store.js";
+import { uploadRoute } from "./upload.js";
+
+export { claimPhotos, discardPhotos, discardUploadsOf } from "./photos.js";
+export { fileNames, openPhotoStore } from "./store.js";
+export { photoUrl, thumbnailUrl } from "./urls.js";
+
+export async function media(app) {
+  const store = await openPhotoStore(app.settings);
+  await uploadRoute(app, store);
+  downloadRoute(app, store);
+
+  app.jobs.define(DELETE_FILES_JOB, async ({ ids }) => {
+    for (const id of ids) {
+      await Promise.all(Object.values(fileNames(id)).map(store.remove));
+    }
+  });
+  app.jobs.every("expire-uploads", HOUR, () =>
+    app.db.transaction().execute((trx) => discardExpiredUploads(app, trx)),
+  );
+}

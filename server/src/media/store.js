@@ -1,0 +1,14 @@
+import { openFolderStore } from "./folder-store.js";
+import { openS3Store } from "./s3-store.js";
+
+export const fileNames = (id) => ({
+  full: `${id}.jpg`,
+  thumb: `${id}.thumb.jpg`,
+});
+
+/**
+ * Where the photos' bytes live: `put(name, bytes)` resolves once they are
+ * durable, `get(name)` gives them or null, and `remove(name)` can be repeated.
+ */
+export const openPhotoStore = ({ s3Url, dataDir }) =>
+  s3Url ? openS3Store(s3Url) : openFolderStore(dataDir);
