@@ -4,6 +4,7 @@ import { accounts, requireSignIn } from "./accounts/index.js";
 import { openDatabase } from "./database/index.js";
 import { addJobQueue } from "./jobs/index.js";
 import { media } from "./media/index.js";
+import { nearby } from "./nearby/index.js";
 import { handleErrors, sendError } from "./plugins/errors.js";
 import { addHttpBasics } from "./plugins/http.js";
 import { loggerOptions } from "./plugins/logging.js";
@@ -23,7 +24,7 @@ const FEATURES = [
   // moderation
 
   // places
-  // nearby
+  nearby,
 
   // chat
   // notifications
