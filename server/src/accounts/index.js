@@ -1,14 +1,21 @@
 import { HOUR } from "@lost-pet-map/core";
 import { forgetExpiredQuotaUses } from "../plugins/quotas.js";
 import { emailSignInRoutes } from "./email-sign-in.js";
+import { googleSignInRoute } from "./google-sign-in.js";
 import { profileRoutes } from "./profile.js";
 import { sessionRoutes } from "./session-routes.js";
 
 export { requireSignIn } from "./access.js";
-export { blockedIdsOf, lockAccount } from "./users.js";
+export {
+  accountLockKey,
+  blockedIdsOf,
+  lockAccount,
+  presentUser,
+} from "./users.js";
 
 export function accounts(app) {
   emailSignInRoutes(app);
+  googleSignInRoute(app);
   sessionRoutes(app);
   profileRoutes(app);
 

@@ -1,6 +1,11 @@
 import { profileSchema } from "@lost-pet-map/core";
+import {
+  claimPhotos,
+  deleteDiscardedFiles,
+  discardPhotos,
+} from "../media/index.js";
 import { invalidInput } from "../plugins/errors.js";
-import { presentUser } from "./users.js";
+import { lockAccount, presentUser } from "./users.js";
 
 const toColumns = (changes) =>
   Object.fromEntries(
@@ -9,6 +14,36 @@ const toColumns = (changes) =>
       typeof value === "boolean" ? Number(value) : value,
     ]),
   );
+
+async function replaceAvatar(app, trx, user, avatarUrl) {
+  await claimPhotos(trx, {
+    userId: user.id,
+    urls: avatarUrl ? [avatarUrl] : [],
+    usedAs: "avatar",
+    usedIn: user.id,
+    field: "avatarUrl",
+  });
+  if (user.avatarUrl) await discardPhotos(app, trx, [user.avatarUrl]);
+}
+
+async function saveProfile(app, trx, userId, changes) {
+  const user = await lockAccount(trx, userId);
+  const { homeLat, homeLng, avatarUrl } = { ...user, ...changes };
+  if ((homeLat === null) !== (homeLng === null)) {
+    throw invalidInput(
+      homeLat === null ? "homeLat" : "homeLng",
+      "must be set together with the other coordinate",
+    );
+  }
+  if (avatarUrl !== user.avatarUrl)
+    await replaceAvatar(app, trx, user, avatarUrl);
+  return trx
+    .updateTable("users")
+    .set({ id: userId, ...toColumns(changes) })
+    .where("id", "=", userId)
+    .returningAll()
+    .executeTakeFirst();
+}
 
 export function profileRoutes(app) {
   const { db } = app;
@@ -28,19 +63,10 @@ export function profileRoutes(app) {
       },
     },
     async ({ user, body }) => {
-      const { homeLat, homeLng } = { ...user, ...body };
-      if ((homeLat === null) !== (homeLng === null)) {
-        throw invalidInput(
-          homeLat === null ? "homeLat" : "homeLng",
-          "must be set together with the other coordinate",
-        );
-      }
       const updated = await db
-        .updateTable("users")
-        .set({ id: user.id, ...toColumns(body) })
-        .where("id", "=", user.id)
-        .returningAll()
-        .executeTakeFirst();
+        .transaction()
+        .execute((trx) => saveProfile(app, trx, user.id, body));
+      if ("avatarUrl" in body) await deleteDiscardedFiles(app);
       return presentUser(db, updated);
     },
   );

@@ -9,6 +9,14 @@ const BATCH = 50;
 
 const retryDelay = (attempts) => Math.min(HOUR, 5 * SECOND * 2 ** attempts);
 
+/** While a job with the same `id` waits, adding it again does nothing. */
+export const addJob = (trx, kind, payload, { id = newId(), runAt }) =>
+  trx
+    .insertInto("jobs")
+    .values({ id, kind, payload: JSON.stringify(payload), runAt })
+    .onConflict((conflict) => conflict.column("id").doNothing())
+    .execute();
+
 /**
  * Adds `app.jobs`: work that is stored with the transaction that caused it,
  * survives a restart, and is claimed by one server at a time.
@@ -49,13 +57,13 @@ export function addJobQueue(app) {
     return app.db.deleteFrom("jobs").where("id", "=", job.id).execute();
   }
 
-  async function drain() {
+  async function drain(names = [...kinds.keys()]) {
     for (;;) {
       const due = await app.db
         .selectFrom("jobs")
         .selectAll()
         .where("runAt", "<=", app.clock())
-        .where("kind", "in", [...kinds.keys()])
+        .where("kind", "in", names)
         .orderBy("runAt")
         .limit(BATCH)
         .execute();
@@ -64,6 +72,9 @@ export function addJobQueue(app) {
       await Promise.all(due.map(run));
     }
   }
+
+  const reportWaiting = (err) =>
+    app.log.error({ err }, "background jobs are waiting");
 
   const jobs = {
     define(kind, handler) {
@@ -80,20 +91,15 @@ export function addJobQueue(app) {
         );
       });
     },
-    /** While a job with the same `id` waits, adding it again does nothing. */
-    add: (trx, kind, payload, { id = newId(), runAt = app.clock() } = {}) =>
-      trx
-        .insertInto("jobs")
-        .values({ id, kind, payload: JSON.stringify(payload), runAt })
-        .onConflict((conflict) => conflict.column("id").doNothing())
-        .execute(),
+    add: (trx, kind, payload, { id, runAt = app.clock() } = {}) =>
+      addJob(trx, kind, payload, { id, runAt }),
     /** Runs what is due without waiting for the next poll. It never rejects. */
     runDue() {
-      passes = passes
-        .then(drain)
-        .catch((err) => app.log.error({ err }, "background jobs are waiting"));
+      passes = passes.then(() => drain()).catch(reportWaiting);
       return passes;
     },
+    /** The same for one kind, without queueing behind the others. */
+    runKind: (kind) => drain([kind]).catch(reportWaiting),
   };
   app.decorate("jobs", jobs);
 

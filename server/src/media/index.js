@@ -4,7 +4,12 @@ import { DELETE_FILES_JOB, discardExpiredUploads } from "./photos.js";
 import { fileNames, openPhotoStore } from "./store.js";
 import { uploadRoute } from "./upload.js";
 
-export { claimPhotos, discardPhotos, discardUploadsOf } from "./photos.js";
+export {
+  claimPhotos,
+  deleteDiscardedFiles,
+  discardPhotos,
+  discardUploadsOf,
+} from "./photos.js";
 export { fileNames, openPhotoStore } from "./store.js";
 export { photoUrl, thumbnailUrl } from "./urls.js";
 

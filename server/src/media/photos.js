@@ -40,6 +40,9 @@ export async function discardPhotos(app, trx, urls) {
   await discard(app, trx, trx.deleteFrom("photos").where("id", "in", ids));
 }
 
+/** After the commit, deletes the files without waiting for the next poll. */
+export const deleteDiscardedFiles = (app) => app.jobs.runKind(DELETE_FILES_JOB);
+
 export const discardUploadsOf = (app, trx, userId) =>
   discard(app, trx, trx.deleteFrom("photos").where("uploaderId", "=", userId));
 

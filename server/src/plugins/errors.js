@@ -14,6 +14,7 @@ const REFUSALS = {
   wrong_code: [401, "the code is wrong or has expired"],
   bad_google_token: [401, "Google did not vouch for this sign-in"],
   account_suspended: [403, "this account is suspended"],
+  google_unavailable: [503, "Google could not be reached; try again later"],
   mail_unavailable: [503, "the e-mail could not be sent; try again later"],
 
   // Photos
