@@ -4,6 +4,7 @@ import { accounts, requireSignIn } from "./accounts/index.js";
 import { openDatabase } from "./database/index.js";
 import { addJobQueue } from "./jobs/index.js";
 import { media } from "./media/index.js";
+import { moderation } from "./moderation/index.js";
 import { nearby } from "./nearby/index.js";
 import { handleErrors, sendError } from "./plugins/errors.js";
 import { addHttpBasics } from "./plugins/http.js";
@@ -13,6 +14,7 @@ import { addOpenApi } from "./plugins/openapi.js";
 import { serviceRoutes } from "./plugins/service-routes.js";
 import { compileRouteValidator } from "./plugins/validation.js";
 import { serveWebApp } from "./plugins/web-app.js";
+import { posts } from "./posts/index.js";
 import { addRealtime } from "./realtime/index.js";
 
 // One line a feature. Each takes the app and adds its routes, events and jobs.
@@ -20,8 +22,8 @@ const FEATURES = [
   serviceRoutes,
   accounts,
   media,
-  // posts
-  // moderation
+  posts,
+  moderation,
 
   // places
   nearby,

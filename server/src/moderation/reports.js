@@ -1,0 +1,91 @@
+import {
+  idParams,
+  isoTime,
+  REPORTS_TO_HIDE,
+  reportSchema,
+} from "@lost-pet-map/core";
+import { lockAccount } from "../accounts/index.js";
+import { newId } from "../database/index.js";
+import { Refusal } from "../plugins/errors.js";
+import { spendQuota } from "../plugins/quotas.js";
+import { announceChange, lockPost, mayOpen, savePost } from "../posts/index.js";
+import { queueModeratorMail } from "./moderators.js";
+
+export const presentReport = (report) => ({
+  ...report,
+  createdAt: isoTime(report.createdAt),
+});
+
+const selectReportsBy = (db, userId) =>
+  db.selectFrom("reports").where("reporterId", "=", userId);
+
+export const reportsBy = async (db, userId) =>
+  (await selectReportsBy(db, userId).selectAll().execute()).map(presentReport);
+
+/** Deletes a user's reports and lowers the counts. A hidden post still waits for a moderator. */
+export async function withdrawReports(trx, userId) {
+  const stillCounted = selectReportsBy(trx, userId)
+    .select("postId")
+    .where("reason", "is not", null);
+  await trx
+    .updateTable("posts")
+    .set((eb) => ({ reportCount: eb("reportCount", "-", 1) }))
+    .where("id", "in", stillCounted)
+    .execute();
+  await trx.deleteFrom("reports").where("reporterId", "=", userId).execute();
+}
+
+async function fileReport(app, trx, { user, params, body }) {
+  await lockAccount(trx, user.id);
+  const post = await lockPost(trx, params.id);
+  if (post.ownerId === user.id) throw new Refusal("own_post");
+  const earlier = await selectReportsBy(trx, user.id)
+    .select("id")
+    .where("postId", "=", post.id)
+    .executeTakeFirst();
+  if (earlier) throw new Refusal("already_reported");
+  if (!mayOpen(user, post)) throw new Refusal("not_found");
+  if (post.visibility === "removed") throw new Refusal("post_removed");
+
+  const now = app.clock();
+  await spendQuota(trx, "reports", user.id, now);
+  const report = {
+    id: newId(),
+    postId: post.id,
+    reporterId: user.id,
+    reason: body.reason,
+    note: body.note ?? "",
+    createdAt: now,
+  };
+  await trx.insertInto("reports").values(report).execute();
+
+  const reportCount = post.reportCount + 1;
+  const hides = post.visibility === "visible" && reportCount >= REPORTS_TO_HIDE;
+  await savePost(trx, post, {
+    reportCount,
+    ...(hides && { visibility: "hidden", updatedAt: now }),
+  });
+  if (hides) await queueModeratorMail(app, trx, post);
+  return { report, post, hides };
+}
+
+export function reportRoute(app) {
+  app.post(
+    "/posts/:id/report",
+    {
+      config: { access: "named" },
+      schema: {
+        summary: "Report a post",
+        params: idParams,
+        body: reportSchema,
+      },
+    },
+    async (request, reply) => {
+      const { report, post, hides } = await app.db
+        .transaction()
+        .execute((trx) => fileReport(app, trx, request));
+      if (hides) await announceChange(app, post);
+      return reply.code(201).send(presentReport(report));
+    },
+  );
+}

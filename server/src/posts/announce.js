@@ -1,0 +1,23 @@
+import { emitToWatchers } from "../nearby/index.js";
+import { userRoom } from "../realtime/index.js";
+
+/**
+ * Sends `post:changed` once a change is committed. `before` is the post as it
+ * was, if it may have moved. It never rejects, since the change itself stands.
+ */
+export async function announceChange(app, post, before = post) {
+  try {
+    const userIds = [post.ownerId];
+    await emitToWatchers(
+      app,
+      {
+        points: [post, before].map(({ lat, lng }) => ({ lat, lng })),
+        rooms: userIds.map(userRoom),
+      },
+      "post:changed",
+      { id: post.id },
+    );
+  } catch (err) {
+    app.log.warn({ err }, "a post's change was not announced");
+  }
+}

@@ -1,0 +1,20 @@
+import { eventDateProblem, needsEventDate } from "@lost-pet-map/core";
+import { locationColumns } from "../nearby/index.js";
+import { areaNameAt } from "../places/index.js";
+import { invalidInput } from "../plugins/errors.js";
+
+const DATE_PROBLEMS = {
+  required: "is required for a lost or found pet",
+  future: "must not be in the future",
+};
+
+/** Checks what an owner wrote, and gives the columns that follow from it. */
+export function derivedColumns({ category, eventDate, lat, lng }, now) {
+  const problem = eventDateProblem({ category, eventDate }, now);
+  if (problem) throw invalidInput("eventDate", DATE_PROBLEMS[problem]);
+  return {
+    eventDate: needsEventDate(category) ? eventDate : null,
+    areaName: areaNameAt({ lat, lng }),
+    ...locationColumns({ lat, lng }),
+  };
+}

@@ -1,0 +1,33 @@
+import { isDeepStrictEqual } from "node:util";
+import { claimPhotos, discardPhotos } from "../media/index.js";
+import { Refusal } from "../plugins/errors.js";
+import { derivedColumns } from "./content.js";
+import { savePost } from "./queries.js";
+
+const without = (list, others) => list.filter((item) => !others.includes(item));
+
+/** Applies an owner's edit to a locked post. One that changes nothing gives the same object back. */
+export async function edit(app, trx, post, changes) {
+  if (post.visibility === "removed") throw new Refusal("post_removed");
+  const edited = { ...post, ...changes };
+  if (edited.category !== post.category && post.status !== "open")
+    throw new Refusal("category_locked");
+  const columns = { ...changes, ...derivedColumns(edited, app.clock()) };
+  if (isDeepStrictEqual({ ...post, ...columns }, post)) return post;
+
+  await claimPhotos(trx, {
+    userId: post.ownerId,
+    urls: without(edited.photoUrls, post.photoUrls),
+    usedAs: "post",
+    usedIn: post.id,
+    field: "photoUrls",
+  });
+  await discardPhotos(app, trx, without(post.photoUrls, edited.photoUrls));
+  // A moderator cleared the old content only, so its reporters may report the new.
+  await trx
+    .deleteFrom("reports")
+    .where("postId", "=", post.id)
+    .where("reason", "is", null)
+    .execute();
+  return savePost(trx, post, { ...columns, updatedAt: app.clock() });
+}

@@ -1,0 +1,19 @@
+import { publicPageRoute } from "./page.js";
+import { postRoutes } from "./routes.js";
+
+export { announceChange } from "./announce.js";
+export { presentPost } from "./present.js";
+export {
+  holding,
+  lockPost,
+  mayOpen,
+  readPosts,
+  savePost,
+  selectPosts,
+} from "./queries.js";
+export { postsOf } from "./routes.js";
+
+export function posts(app) {
+  postRoutes(app);
+  publicPageRoute(app);
+}

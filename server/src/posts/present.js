@@ -1,0 +1,36 @@
+import {
+  canReopen,
+  isoTime,
+  postFields,
+  reopenDeadline,
+} from "@lost-pet-map/core";
+import { thumbnailUrl } from "../media/index.js";
+import { geohashOf } from "../nearby/index.js";
+import { mayOversee } from "./queries.js";
+
+/** The Post of the API, as `viewer` may see it. */
+export const presentPost = (post, viewer, now) => ({
+  id: post.id,
+  ownerId: post.ownerId,
+  owner: {
+    id: post.ownerId,
+    displayName: post.ownerName,
+    avatarUrl: post.ownerAvatarUrl,
+  },
+  ...Object.fromEntries(
+    Object.keys(postFields).map((name) => [name, post[name]]),
+  ),
+  thumbnailUrl: thumbnailUrl(post.photoUrls[0]),
+  geohash: geohashOf(post),
+  areaName: post.areaName,
+  status: post.status,
+  history: post.history.map(({ status, at }) => ({ status, at })),
+  reopenUntil: canReopen(post, now) ? isoTime(reopenDeadline(post)) : null,
+  visibility: post.visibility,
+  createdAt: isoTime(post.createdAt),
+  updatedAt: isoTime(post.updatedAt),
+  ...(mayOversee(viewer, post) && { reportCount: post.reportCount }),
+  ...(viewer.id === post.ownerId && {
+    clientId: post.history[0].clientId ?? null,
+  }),
+});

@@ -1,0 +1,121 @@
+import {
+  idParams,
+  newPostSchema,
+  postEditSchema,
+  statusChangeSchema,
+} from "@lost-pet-map/core";
+import { blockedIdsOf, lockAccount } from "../accounts/index.js";
+import { deleteDiscardedFiles, discardPhotos } from "../media/index.js";
+import { Refusal } from "../plugins/errors.js";
+import { announceChange } from "./announce.js";
+import { edit } from "./edit.js";
+import { presentPost } from "./present.js";
+import { publish } from "./publish.js";
+import {
+  findPost,
+  lockPost,
+  mayOpen,
+  readPosts,
+  selectPosts,
+} from "./queries.js";
+import { changeStatus } from "./status.js";
+
+/** All of a user's own posts as the API shows them, newest first. */
+export async function postsOf({ db, clock }, user) {
+  const posts = await readPosts(
+    selectPosts(db)
+      .where("ownerId", "=", user.id)
+      .orderBy("posts.createdAt", "desc"),
+  );
+  return posts.map((post) => presentPost(post, user, clock()));
+}
+
+async function deletePost(app, trx, post) {
+  await trx.deleteFrom("posts").where("id", "=", post.id).execute();
+  await discardPhotos(app, trx, post.photoUrls);
+  return { ...post, photoUrls: [] };
+}
+
+export function postRoutes(app) {
+  const { db, clock } = app;
+  const onPost = (summary, body) => ({
+    schema: { summary, params: idParams, ...(body && { body }) },
+  });
+
+  /** Runs `change` on the caller's own post, and announces it if it gave a different one back. */
+  async function changeOwnPost({ user, params, body }, change) {
+    const [before, after] = await db.transaction().execute(async (trx) => {
+      await lockAccount(trx, user.id);
+      const post = await lockPost(trx, params.id);
+      if (!mayOpen(user, post)) throw new Refusal("not_found");
+      if (post.ownerId !== user.id) throw new Refusal("not_owner");
+      return [post, await change(app, trx, post, body)];
+    });
+    if (after !== before) {
+      await announceChange(app, after, before);
+      const hasDroppedPhotos = before.photoUrls.some(
+        (url) => !after.photoUrls.includes(url),
+      );
+      if (hasDroppedPhotos) await deleteDiscardedFiles(app);
+    }
+    return after;
+  }
+  const answerWith = (change) => async (request) =>
+    presentPost(await changeOwnPost(request, change), request.user, clock());
+
+  app.post(
+    "/posts",
+    {
+      config: { access: "named" },
+      schema: { summary: "Publish a post", body: newPostSchema },
+    },
+    async ({ user, body }, reply) => {
+      const { post, isNew } = await db
+        .transaction()
+        .execute((trx) => publish(app, trx, user.id, body));
+      if (isNew) {
+        await announceChange(app, post);
+        app.jobs.runDue();
+      }
+      reply.code(isNew ? 201 : 200);
+      return presentPost(post, user, clock());
+    },
+  );
+
+  app.get("/posts/:id", onPost("One post"), async ({ user, params }) => {
+    const post = await findPost(db, params.id);
+    // A block does not keep a moderator from reviewing a post that is not public.
+    const isBlocked =
+      post.visibility === "visible" &&
+      (await blockedIdsOf(db, user.id)).includes(post.ownerId);
+    if (isBlocked || !mayOpen(user, post)) throw new Refusal("not_found");
+    return presentPost(post, user, clock());
+  });
+
+  app.patch(
+    "/posts/:id",
+    onPost("Edit a post", postEditSchema),
+    answerWith(edit),
+  );
+
+  app.post(
+    "/posts/:id/status",
+    onPost("Change a post's status", statusChangeSchema),
+    answerWith(changeStatus),
+  );
+
+  app.delete(
+    "/posts/:id",
+    onPost("Delete a post and its photos"),
+    async (request, reply) => {
+      await changeOwnPost(request, deletePost);
+      return reply.code(204).send();
+    },
+  );
+
+  app.get(
+    "/users/me/posts",
+    { schema: { summary: "The user's posts, in every status and visibility" } },
+    async ({ user }) => ({ posts: await postsOf(app, user) }),
+  );
+}
