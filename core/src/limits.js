@@ -1,4 +1,4 @@
-import { DAY, HOUR, MINUTE } from "./time.js";
+import { DAY, HOUR, MINUTE, SECOND } from "./time.js";
 
 export const RADIUS_KM = { min: 1, max: 100, initial: 10 };
 export const MAX_PINS = 200;
@@ -28,6 +28,8 @@ export const QUOTAS = {
   uploads: { max: 300, windowMs: DAY },
   conversations: { max: 100, windowMs: DAY },
   messages: { max: 120, windowMs: MINUTE },
+  // Counted by each server in fixed windows, since it only guards against a flood.
+  socketEvents: { max: 1000, windowMs: 10 * SECOND },
   nearbyAlerts: { max: 5, windowMs: DAY },
   codesPerHour: { max: 5, windowMs: HOUR },
   codesPerDay: { max: 10, windowMs: DAY },

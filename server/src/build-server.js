@@ -1,6 +1,7 @@
 import { MAX_PAYLOAD_BYTES } from "@lost-pet-map/core";
 import Fastify from "fastify";
 import { accounts, requireSignIn } from "./accounts/index.js";
+import { chat } from "./chat/index.js";
 import { openDatabase } from "./database/index.js";
 import { addJobQueue } from "./jobs/index.js";
 import { media } from "./media/index.js";
@@ -28,7 +29,7 @@ const FEATURES = [
   // places
   nearby,
 
-  // chat
+  chat,
   // notifications
   serveWebApp,
 ];

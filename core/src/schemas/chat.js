@@ -1,6 +1,8 @@
+import { MINUTE } from "../time.js";
 import { field } from "./fields.js";
 
 export const MAX_MESSAGE_LENGTH = 2000;
+export const UNREAD_MAIL_DELAY_MS = 5 * MINUTE;
 export const HISTORY_PAGE = { initial: 50, max: 200 };
 
 export const newConversationSchema = field.object({ postId: field.id });

@@ -1,5 +1,6 @@
 import { HOUR } from "@lost-pet-map/core";
 import { forgetExpiredQuotaUses } from "../plugins/quotas.js";
+import { blockRoutes } from "./blocks.js";
 import { emailSignInRoutes } from "./email-sign-in.js";
 import { googleSignInRoute } from "./google-sign-in.js";
 import { profileRoutes } from "./profile.js";
@@ -12,12 +13,14 @@ export {
   lockAccount,
   presentUser,
 } from "./users.js";
+export { eitherHasBlocked, hasBlocked } from "./blocks.js";
 
 export function accounts(app) {
   emailSignInRoutes(app);
   googleSignInRoute(app);
   sessionRoutes(app);
   profileRoutes(app);
+  blockRoutes(app);
 
   app.jobs.every("forget-expired", HOUR, async () => {
     const now = app.clock();

@@ -1,10 +1,14 @@
-import { setTimeout as sleep } from "node:timers/promises";
+import {
+  setImmediate as nextTurn,
+  setTimeout as sleep,
+} from "node:timers/promises";
 import { DAY, MAX_PAYLOAD_BYTES } from "@lost-pet-map/core";
 import { createAdapter } from "@socket.io/postgres-adapter";
 import { Server } from "socket.io";
 import { createPool } from "../database/postgres.js";
-import { toRefusal } from "../plugins/errors.js";
+import { Refusal, toRefusal } from "../plugins/errors.js";
 import { compileCheck } from "../plugins/validation.js";
+import { createFloodGuard } from "./flood-guard.js";
 
 export const userRoom = (userId) => `user:${userId}`;
 export const sessionRoom = (sessionId) => `session:${sessionId}`;
@@ -31,6 +35,26 @@ function closeAtExpiry(app, socket) {
   );
 }
 
+function addBroadcasts(app, io) {
+  /** Gives a function that runs `handler(payload)` on this server and on every other. */
+  app.decorate("onEveryServer", (name, handler) => {
+    io.on(name, handler);
+    return (payload) => {
+      if (app.settings.databaseUrl) io.serverSideEmit(name, payload);
+      return handler(payload);
+    };
+  });
+
+  const emitEverywhere = app.onEveryServer("emit-to-users", (events) => {
+    for (const [userIds, name, payload] of events)
+      io.local.to(userIds.map(userRoom)).emit(name, payload);
+  });
+  /** Sends a list of `[userIds, name, payload]`, as one broadcast between servers. */
+  app.decorate("emitToUsers", (events) => {
+    if (events.length > 0) emitEverywhere(events);
+  });
+}
+
 /** Adds `app.io`, on which every socket is signed in, and `app.onSocketEvent`. */
 export async function addRealtime(app) {
   const io = new Server(app.server, {
@@ -39,7 +63,11 @@ export async function addRealtime(app) {
     cors: { origin: "*" },
   });
   if (app.settings.databaseUrl) await shareBetweenServers(app, io);
+  addBroadcasts(app, io);
   const events = new Map();
+  const overFloodLimit = createFloodGuard(app.clock);
+  let unanswered = 0;
+  let closing = false;
 
   async function answer(socket, { check, confirmsSignIn, handler }, payload) {
     try {
@@ -74,9 +102,19 @@ export async function addRealtime(app) {
     closeAtExpiry(app, socket);
     socket.on("disconnect", () => clearTimeout(socket.data.expiryTimer));
     socket.onAny(async (name, ...args) => {
-      if (!events.has(name)) return;
       const acknowledge = typeof args.at(-1) === "function" ? args.pop() : null;
+      const flood = overFloodLimit(socket.data.userId);
+      if (flood?.flagrant) return socket.conn.close();
+      if (flood) {
+        const { retryAfterMs } = flood;
+        const { body } = new Refusal("rate_limited", { retryAfterMs });
+        return acknowledge?.({ ok: false, ...body });
+      }
+      // What a closing server leaves unanswered, the app sends again.
+      if (closing || !events.has(name)) return;
+      unanswered += 1;
       const result = await answer(socket, events.get(name), args[0]);
+      unanswered -= 1;
       acknowledge?.(result);
       if (result.code === "unauthorized") socket.disconnect();
     });
@@ -92,8 +130,11 @@ export async function addRealtime(app) {
     events.set(name, { check: compileCheck(schema), confirmsSignIn, handler });
   });
 
-  // Closing the transport, unlike a disconnect, leaves clients free to reconnect.
   app.addHook("preClose", async () => {
+    closing = true;
+    while (unanswered > 0) await sleep(10);
+    await nextTurn();
+    // Closing the transport, unlike a disconnect, leaves clients free to reconnect.
     io.engine.close();
     await io.of("/").adapter.close();
   });

@@ -84,13 +84,15 @@ export async function signIn(
   return { ...client, id: body.user.id, email };
 }
 
-export async function connectSocket({ origin, token }) {
+/** `onEvent(name, payload)` also hears what the server sends right at connection. */
+export async function connectSocket({ origin, token }, onEvent) {
   const socket = io(origin, {
     auth: { token },
     transports: ["websocket"],
     reconnection: false,
     forceNew: true,
   });
+  if (onEvent) socket.onAny(onEvent);
   await new Promise((resolve, reject) =>
     socket.once("connect", resolve).once("connect_error", reject),
   );

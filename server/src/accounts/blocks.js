@@ -1,0 +1,72 @@
+import { blockSchema, field } from "@lost-pet-map/core";
+import { sql } from "kysely";
+import { invalidInput, Refusal } from "../plugins/errors.js";
+
+/** SQL that is true when one user blocks the other. Each is an id or an expression. */
+export const hasBlocked = (blocker, blocked) =>
+  sql`exists (select 1 from blocks where "blockerId" = ${blocker} and "blockedId" = ${blocked})`;
+
+export const eitherHasBlocked = (one, other) =>
+  sql`(${hasBlocked(one, other)} or ${hasBlocked(other, one)})`;
+
+export function blockRoutes(app) {
+  const { db, clock } = app;
+
+  app.get(
+    "/users/me/blocks",
+    { schema: { summary: "The users whom the signed-in user has blocked" } },
+    async ({ user }) => ({
+      users: await db
+        .selectFrom("blocks")
+        .innerJoin("users", "users.id", "blocks.blockedId")
+        .select(["users.id", "displayName", "avatarUrl"])
+        .where("blockerId", "=", user.id)
+        .where("deletedAt", "is", null)
+        .orderBy("blocks.createdAt", "desc")
+        .execute(),
+    }),
+  );
+
+  app.post(
+    "/users/me/block",
+    { schema: { summary: "Block a user", body: blockSchema } },
+    async ({ user, body }, reply) => {
+      if (body.userId === user.id)
+        throw invalidInput("userId", "must be someone else");
+      const target = await db
+        .selectFrom("users")
+        .select("id")
+        .where("id", "=", body.userId)
+        .executeTakeFirst();
+      if (!target) throw new Refusal("not_found");
+      await db
+        .insertInto("blocks")
+        .values({
+          blockerId: user.id,
+          blockedId: target.id,
+          createdAt: clock(),
+        })
+        .onConflict((conflict) => conflict.doNothing())
+        .execute();
+      return reply.code(204).send();
+    },
+  );
+
+  app.delete(
+    "/users/me/block/:userId",
+    {
+      schema: {
+        summary: "Unblock a user",
+        params: field.object({ userId: field.id }),
+      },
+    },
+    async ({ user, params }, reply) => {
+      await db
+        .deleteFrom("blocks")
+        .where("blockerId", "=", user.id)
+        .where("blockedId", "=", params.userId)
+        .execute();
+      return reply.code(204).send();
+    },
+  );
+}

@@ -1,0 +1,194 @@
+import {
+  DELETED_USER,
+  idParams,
+  isoTime,
+  newConversationSchema,
+} from "@lost-pet-map/core";
+import { sql } from "kysely";
+import { eitherHasBlocked, hasBlocked } from "../accounts/index.js";
+import { lock, newId } from "../database/index.js";
+import { thumbnailUrl } from "../media/index.js";
+import { Refusal } from "../plugins/errors.js";
+import { spendQuota } from "../plugins/quotas.js";
+import { isMember, otherMember, readOnlyFlag, sideOf } from "./members.js";
+import { presentMessage } from "./messages.js";
+
+const blocksOther = (userId) => hasBlocked(userId, sql.ref("other.id"));
+
+const unreadCount = (userId) => sql`(
+  select count(*) from messages
+  where "channelId" = conversations.id and "senderId" = other.id
+    and seq > case when conversations."posterId" = ${userId}
+      then "posterReadSeq" else "requesterReadSeq" end
+)`;
+
+/** The user's conversations with all that a row of the Chats list shows, in one query. */
+export const selectConversations = (db, userId) =>
+  db
+    .selectFrom("conversations")
+    .innerJoin("users as other", (join) =>
+      join.on("other.id", "=", otherMember(userId)),
+    )
+    .leftJoin("posts", "posts.id", "conversations.postId")
+    .leftJoin("messages as last", (join) =>
+      join
+        .onRef("last.channelId", "=", "conversations.id")
+        .onRef("last.seq", "=", "conversations.lastSeq"),
+    )
+    .selectAll("conversations")
+    .select([
+      "other.id as otherId",
+      "other.displayName",
+      "other.avatarUrl",
+      "other.deletedAt",
+      "posts.category",
+      "posts.species",
+      "posts.breed",
+      "posts.status",
+      "posts.visibility",
+      "posts.photoUrls",
+      "last.id as messageId",
+      "last.senderId",
+      "last.clientId",
+      "last.text",
+      "last.imageUrl",
+      "last.sentAt",
+      readOnlyFlag.as("readOnly"),
+      blocksOther(userId).as("blocked"),
+      unreadCount(userId).as("unreadCount"),
+    ])
+    .where(isMember(userId))
+    // The poster learns of a conversation with its first message.
+    .where((eb) =>
+      eb.or([eb("lastSeq", ">", 0), eb("requesterId", "=", userId)]),
+    );
+
+const presentPost = (row) =>
+  row.category && {
+    id: row.postId,
+    ownerId: row.posterId,
+    category: row.category,
+    species: row.species,
+    breed: row.breed,
+    status: row.status,
+    visibility: row.visibility,
+    thumbnailUrl:
+      row.visibility === "visible"
+        ? thumbnailUrl(JSON.parse(row.photoUrls)[0])
+        : null,
+  };
+
+export const presentConversation = (row, userId) => ({
+  id: row.id,
+  channelId: row.id,
+  postId: row.postId,
+  memberIds: [row.posterId, row.requesterId],
+  post: presentPost(row),
+  other: {
+    id: row.otherId,
+    displayName: row.deletedAt === null ? row.displayName : DELETED_USER,
+    avatarUrl: row.avatarUrl,
+    deleted: row.deletedAt !== null,
+    blocked: Boolean(row.blocked),
+  },
+  lastMessage:
+    row.messageId &&
+    presentMessage({
+      ...row,
+      id: row.messageId,
+      channelId: row.id,
+      seq: row.lastSeq,
+    }),
+  lastMessageAt: isoTime(row.sentAt),
+  lastSeq: row.lastSeq,
+  readSeq: row[`${sideOf(row, userId)}ReadSeq`],
+  otherReadSeq: row[`${sideOf(row, row.otherId)}ReadSeq`],
+  unreadCount: row.unreadCount,
+  readOnly: Boolean(row.readOnly),
+  createdAt: isoTime(row.createdAt),
+});
+
+/** Gives `{id, created}` for the one conversation of this requester on this post. */
+async function openConversation(trx, requesterId, postId, now) {
+  await lock(trx, `conversation:${postId}:${requesterId}`);
+  const existing = await trx
+    .selectFrom("conversations")
+    .select("id")
+    .where("postId", "=", postId)
+    .where("requesterId", "=", requesterId)
+    .executeTakeFirst();
+  if (existing) return { id: existing.id, created: false };
+
+  const post = await trx
+    .selectFrom("posts")
+    .select(["ownerId", "status", "visibility"])
+    .select(eitherHasBlocked(requesterId, sql.ref("ownerId")).as("blocked"))
+    .where("id", "=", postId)
+    .executeTakeFirst();
+  if (post?.ownerId === requesterId) throw new Refusal("own_post");
+  if (post?.visibility !== "visible") throw new Refusal("not_found");
+  if (post.blocked) throw new Refusal("blocked");
+  if (post.status === "resolved") throw new Refusal("post_resolved");
+
+  await spendQuota(trx, "conversations", requesterId, now);
+  const id = newId();
+  await trx
+    .insertInto("conversations")
+    .values({ id, postId, posterId: post.ownerId, requesterId, createdAt: now })
+    .execute();
+  return { id, created: true };
+}
+
+export function conversationRoutes(app) {
+  const { db, clock } = app;
+
+  async function findConversation(id, userId) {
+    const row = await selectConversations(db, userId)
+      .where("conversations.id", "=", id)
+      .executeTakeFirst();
+    if (!row) throw new Refusal("not_found");
+    return presentConversation(row, userId);
+  }
+
+  app.post(
+    "/conversations",
+    {
+      config: { access: "named" },
+      schema: {
+        summary: "Open the conversation about a post, starting it if need be",
+        body: newConversationSchema,
+      },
+    },
+    async ({ user, body }, reply) => {
+      const { id, created } = await db
+        .transaction()
+        .execute((trx) => openConversation(trx, user.id, body.postId, clock()));
+      reply.code(created ? 201 : 200);
+      return findConversation(id, user.id);
+    },
+  );
+
+  app.get(
+    "/conversations",
+    { schema: { summary: "The user's conversations, latest message first" } },
+    async ({ user }) => {
+      const rows = await selectConversations(db, user.id)
+        .where((eb) => eb.not(blocksOther(user.id)))
+        .orderBy(
+          sql`coalesce(last."sentAt", conversations."createdAt")`,
+          "desc",
+        )
+        .orderBy("conversations.id")
+        .execute();
+      return {
+        conversations: rows.map((row) => presentConversation(row, user.id)),
+      };
+    },
+  );
+
+  app.get(
+    "/conversations/:id",
+    { schema: { summary: "One conversation", params: idParams } },
+    ({ user, params }) => findConversation(params.id, user.id),
+  );
+}

@@ -1,0 +1,93 @@
+import { sql } from "kysely";
+import { eitherHasBlocked } from "../accounts/index.js";
+import { Refusal } from "../plugins/errors.js";
+
+/** SQL for the member of a row of `conversations` who is not `userId`. */
+export const otherMember = (userId) =>
+  sql`case when conversations."posterId" = ${userId}
+    then conversations."requesterId" else conversations."posterId" end`;
+
+/** SQL that is true for the rows of `conversations` that `userId` is in. */
+export const isMember = (userId) =>
+  sql`(conversations."posterId" = ${userId} or conversations."requesterId" = ${userId})`;
+
+/** The prefix of this member's own columns in `conversations`. */
+export const sideOf = (conversation, userId) =>
+  conversation.posterId === userId ? "poster" : "requester";
+
+/** SQL over `posts` and the `other` member: 1 when nobody may write any more. */
+export const readOnlyFlag = sql`case when posts.visibility = 'removed'
+  or other."deletedAt" is not null then 1 else 0 end`;
+
+export const EVENT_COLUMNS = {
+  position: "integer",
+  userId: "text",
+  sessionId: "text",
+  channelId: "text",
+};
+
+/** A socket event with who sent it. */
+export const fromSocket = ({ data }, payload) => ({
+  ...payload,
+  userId: data.userId,
+  sessionId: data.sessionId,
+  expiresAt: data.expiresAt,
+});
+
+export const numbered = (events) =>
+  events.map((event, position) => Object.assign(event, { position }));
+
+/**
+ * For a table of socket events (`EVENT_COLUMNS`), one row each that tells how its
+ * sender stands in its conversation. Sign-in is checked here and not in a query per event.
+ */
+export function selectStandings(db, eventTable) {
+  const me = sql.ref("event.userId");
+  return db
+    .selectFrom(eventTable.as("event"))
+    .leftJoin("sessions", "sessions.id", "event.sessionId")
+    .leftJoin("users as me", (join) =>
+      join
+        .onRef("me.id", "=", "sessions.userId")
+        .on("me.suspendedAt", "is", null)
+        .on("me.deletedAt", "is", null),
+    )
+    .leftJoin("conversations", (join) =>
+      join.onRef("conversations.id", "=", "event.channelId").on(isMember(me)),
+    )
+    .leftJoin("users as other", (join) =>
+      join.on("other.id", "=", otherMember(me)),
+    )
+    .leftJoin("posts", "posts.id", "conversations.postId")
+    .select([
+      sql`me.id is not null`.as("signedIn"),
+      sql`me."displayName" is not null`.as("named"),
+      "other.id as otherId",
+      "conversations.lastSeq",
+      eitherHasBlocked(me, sql.ref("other.id")).as("blocked"),
+      readOnlyFlag.as("readOnly"),
+    ])
+    .orderBy("event.position");
+}
+
+export function requireSignedIn(event, standing, now) {
+  if (!standing.signedIn || event.expiresAt <= now)
+    throw new Refusal("unauthorized");
+}
+
+export function requireMember(standing) {
+  if (!standing.named) throw new Refusal("display_name_required");
+  if (!standing.otherId) throw new Refusal("not_found");
+}
+
+export function requireWritable(standing) {
+  requireMember(standing);
+  if (standing.blocked) throw new Refusal("blocked");
+  if (standing.readOnly) throw new Refusal("chat_read_only");
+}
+
+/** Keeps a Refusal as one event's result, so that it fails no other in its group. */
+export function keepRefusal(error) {
+  if (error instanceof Refusal) return error;
+  throw error;
+}

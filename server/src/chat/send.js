@@ -1,0 +1,198 @@
+import {
+  newMessageSchema,
+  QUOTAS,
+  UNREAD_MAIL_DELAY_MS,
+} from "@lost-pet-map/core";
+import { sql } from "kysely";
+import { groupCommits } from "../database/group-commit.js";
+import { newId } from "../database/index.js";
+import { asTable, lockRows } from "../database/sets.js";
+import { claimPhotos } from "../media/index.js";
+import { invalidInput, Refusal } from "../plugins/errors.js";
+import {
+  EVENT_COLUMNS,
+  fromSocket,
+  keepRefusal,
+  numbered,
+  requireSignedIn,
+  requireWritable,
+  selectStandings,
+} from "./members.js";
+import { presentMessage } from "./messages.js";
+
+const { max: MAX_RECENT, windowMs: RECENT_MS } = QUOTAS.messages;
+
+const MESSAGE_COLUMNS = {
+  id: "text",
+  channelId: "text",
+  seq: "bigint",
+  senderId: "text",
+  clientId: "text",
+  text: "text",
+  imageUrl: "text",
+  sentAt: "bigint",
+};
+
+const recentMessages = (db, senderId, now) =>
+  db
+    .selectFrom("messages")
+    .where("messages.senderId", "=", senderId)
+    .where("messages.sentAt", ">", now - RECENT_MS);
+
+const loadStandings = (trx, sends, now) =>
+  selectStandings(
+    trx,
+    asTable(trx, numbered(sends), { ...EVENT_COLUMNS, clientId: "text" }),
+  )
+    .select([
+      "conversations.postId",
+      "other.notifyMessages",
+      recentMessages(trx, sql.ref("event.userId"), now)
+        .select(sql`count(*)`.as("count"))
+        .as("recentCount"),
+      sql`exists (select 1 from messages
+        where "senderId" = event."userId" and "clientId" = event."clientId"
+      )`.as("repeated"),
+    ])
+    .execute();
+
+const findFirstCopy = (trx, { userId, clientId }) =>
+  trx
+    .selectFrom("messages")
+    .selectAll()
+    .where("senderId", "=", userId)
+    .where("clientId", "=", clientId)
+    .executeTakeFirstOrThrow();
+
+async function overLimit(trx, userId, now) {
+  const { oldest } = await recentMessages(trx, userId, now)
+    .select(({ fn }) => fn.min("sentAt").as("oldest"))
+    .executeTakeFirst();
+  return new Refusal("rate_limited", {
+    quota: "messages",
+    retryAfterMs: (oldest ?? now) + RECENT_MS - now,
+  });
+}
+
+async function store(trx, rows, lastSeqs, now) {
+  await trx
+    .insertInto("messages")
+    .columns(Object.keys(MESSAGE_COLUMNS))
+    .expression(
+      trx.selectFrom(asTable(trx, rows, MESSAGE_COLUMNS).as("row")).selectAll(),
+    )
+    .execute();
+  const heads = asTable(
+    trx,
+    Array.from(lastSeqs, ([id, seq]) => ({ id, seq })),
+    { id: "text", seq: "bigint" },
+  );
+  await trx
+    .updateTable("conversations")
+    .from(heads.as("head"))
+    .set({
+      lastSeq: sql.ref("head.seq"),
+      remindAt: sql`coalesce("remindAt", ${now + UNREAD_MAIL_DELAY_MS})`,
+    })
+    .whereRef("conversations.id", "=", "head.id")
+    .execute();
+}
+
+function announce(events, message, { otherId, postId, notifyMessages }) {
+  const { id, channelId, senderId } = message;
+  events.push([[otherId, senderId], "message:new", message]);
+  if (notifyMessages) {
+    const notification = { id, kind: "message", postId, channelId };
+    events.push([[otherId], "notification", notification]);
+  }
+}
+
+/** Checks and stores a group of sends. Only a photo or a refusal costs a query of its own. */
+async function writeMessages(trx, sends, clock) {
+  // The senders' locks guard their limits and clientIds; the conversations', their `seq`.
+  await lockRows(
+    trx,
+    "users",
+    sends.map((send) => send.userId),
+  );
+  await lockRows(
+    trx,
+    "conversations",
+    sends.map((send) => send.channelId),
+  );
+  const now = clock();
+  const standings = await loadStandings(trx, sends, now);
+
+  const rows = [];
+  const events = [];
+  const lastSeqs = new Map();
+  // What this group has accepted so far: sender → clientId → Message.
+  const accepted = new Map();
+
+  async function admit(send, standing) {
+    const { userId, channelId, clientId, text, imageUrl = null } = send;
+    requireSignedIn(send, standing, now);
+    if (standing.repeated)
+      return presentMessage(await findFirstCopy(trx, send));
+    const mine = accepted.get(userId) ?? new Map();
+    if (mine.has(clientId)) return mine.get(clientId);
+
+    requireWritable(standing);
+    if (standing.recentCount + mine.size >= MAX_RECENT)
+      throw await overLimit(trx, userId, now);
+    if (imageUrl) {
+      await claimPhotos(trx, {
+        userId,
+        urls: [imageUrl],
+        usedAs: "message",
+        usedIn: channelId,
+        field: "imageUrl",
+      });
+    }
+
+    const seq = (lastSeqs.get(channelId) ?? standing.lastSeq) + 1;
+    const row = {
+      id: newId(),
+      channelId,
+      seq,
+      senderId: userId,
+      clientId,
+      text,
+      imageUrl,
+      sentAt: now,
+    };
+    const message = presentMessage(row);
+    rows.push(row);
+    lastSeqs.set(channelId, seq);
+    accepted.set(userId, mine.set(clientId, message));
+    announce(events, message, standing);
+    return message;
+  }
+
+  const results = [];
+  for (const send of sends) {
+    try {
+      results.push({ message: await admit(send, standings[send.position]) });
+    } catch (error) {
+      results.push(keepRefusal(error));
+    }
+  }
+  if (rows.length > 0) await store(trx, rows, lastSeqs, now);
+  return { results, events };
+}
+
+export function sendEvent(app) {
+  const submit = groupCommits(app, (trx, sends) =>
+    writeMessages(trx, sends, app.clock),
+  );
+
+  app.onSocketEvent(
+    "message:send",
+    { schema: newMessageSchema, confirmsSignIn: true },
+    (payload, socket) => {
+      if (!payload.text && !payload.imageUrl)
+        throw invalidInput("text", "must not be empty without a photo");
+      return submit(fromSocket(socket, payload));
+    },
+  );
+}

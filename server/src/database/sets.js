@@ -1,0 +1,38 @@
+import { sql } from "kysely";
+import { isPostgres } from "./index.js";
+
+/**
+ * Objects as a table to select from or join, with `columns` as `{name: SQL type}`.
+ * They travel as one parameter, so the statement's size does not grow with them.
+ */
+export function asTable(db, objects, columns) {
+  const names = Object.keys(columns);
+  const json = JSON.stringify(
+    objects.map((object) => names.map((name) => object[name])),
+  );
+  const list = names.map(
+    (name, at) => `cast(value ->> ${at} as ${columns[name]}) as "${name}"`,
+  );
+  const source = isPostgres(db) ? "jsonb_array_elements" : "jsonb_each";
+  return sql`(select ${sql.raw(list.join(", "))} from ${sql.raw(source)}(${json}))`;
+}
+
+/** Ids as the right side of an `in`. */
+export const asIdSet = (db, ids) =>
+  asTable(
+    db,
+    [...new Set(ids)].map((id) => ({ id })),
+    { id: "text" },
+  );
+
+/**
+ * Keeps other transactions from changing or locking these rows until this one ends.
+ * All callers lock in one order, users before conversations, so none deadlock.
+ */
+export async function lockRows(trx, table, ids) {
+  if (!isPostgres(trx)) return;
+  await sql`select count(*) from (
+    select from ${sql.table(table)} where id = any(${ids})
+    order by id for no key update
+  ) as locked`.execute(trx);
+}
