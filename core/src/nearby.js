@@ -1,6 +1,8 @@
 import { distanceKm } from "./distance.js";
 
-const allows = (chosen, value) => !chosen?.length || chosen.includes(value);
+/** Whether a filter lets `value` through. With nothing chosen, it lets all through. */
+export const allows = (chosen, value) =>
+  !chosen?.length || chosen.includes(value);
 const descending = (a, b) => (a < b) - (a > b);
 
 /** The order of every result: nearest, then newest, then by id so that it is total. */

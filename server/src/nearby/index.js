@@ -1,8 +1,27 @@
+import { clampRadiusKm, nearbySearchSchema } from "@lost-pet-map/core";
+import { createNearbySearch } from "./search.js";
 import { addAreaWatching } from "./watchers.js";
 
 export { geohashOf, locationColumns } from "./cells.js";
 export { emitToWatchers } from "./watchers.js";
 
 export function nearby(app) {
+  app.decorate("findNearby", createNearbySearch(app));
   addAreaWatching(app);
+
+  app.get(
+    "/posts",
+    {
+      schema: {
+        summary: "The nearest 200 posts within a distance",
+        querystring: nearbySearchSchema,
+      },
+    },
+    ({ query, user }) =>
+      app.findNearby({
+        ...query,
+        radiusKm: clampRadiusKm(query.radiusKm),
+        viewerId: user.id,
+      }),
+  );
 }

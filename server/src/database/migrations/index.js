@@ -2,10 +2,12 @@ import * as accounts from "./001-accounts.js";
 import * as posts from "./002-posts.js";
 import * as chat from "./003-chat.js";
 import * as background from "./004-background.js";
+import * as map from "./005-map.js";
 
 export const migrations = {
   "001-accounts": accounts,
   "002-posts": posts,
   "003-chat": chat,
   "004-background": background,
+  "005-map": map,
 };

@@ -1,0 +1,61 @@
+import { allows, MAX_PINS, selectNearby } from "@lost-pet-map/core";
+import { KINDS, trackDensity } from "./density.js";
+import { planSearch } from "./plan.js";
+import { PAGE, prepareQueries } from "./queries.js";
+
+// The database's distances and the haversine's agree to well within this.
+const ROUNDING_KM = 1e-9;
+// The sample is a guess: aiming past a page makes a second round rare.
+const FIRST_AIM = PAGE * 1.2;
+
+// More digits would say nothing, and would take 200 pins past 16 KB.
+function toMillimetres(pin) {
+  pin.distanceKm = Math.round(pin.distanceKm * 1e6) / 1e6;
+  return pin;
+}
+
+/**
+ * Returns `findNearby(search)`, which gives `{posts, truncated}`. It searches a small
+ * circle and widens it: a full page inside a circle is proven to be the nearest.
+ */
+export function createNearbySearch(app) {
+  const sampleOf = trackDensity(app);
+  const queries = prepareQueries(app);
+
+  async function searchWithin(search, kinds, { radiusKm, ranges }) {
+    const scans = kinds.flatMap(({ category, species }) =>
+      ranges.map(({ low, high }) => [category, species, low, high]),
+    );
+    const read = (query, km) => query(search, scans, km + ROUNDING_KM);
+    const within = (pins) => selectNearby(pins, { ...search, radiusKm });
+
+    const pins = await read(queries.nearestPage, radiusKm);
+    const page = within(pins);
+    if (pins.length < PAGE) return page;
+
+    // Where the page ends in a tie, as in a pile at one spot, the database's cut was arbitrary.
+    const endKm = page[PAGE - 1]?.distanceKm;
+    if (endKm - page[PAGE - 2]?.distanceKm > ROUNDING_KM) return page;
+    return within(await read(queries.newestAtEachSpot, endKm ?? radiusKm));
+  }
+
+  return async function findNearby(search) {
+    const kinds = KINDS.filter(
+      ({ category, species }) =>
+        allows(search.category, category) && allows(search.species, species),
+    );
+    const sample = sampleOf(kinds);
+    for (let aim = FIRST_AIM; ;) {
+      const plan = planSearch(search, sample, aim, kinds.length);
+      const posts = await searchWithin(search, kinds, plan);
+      const truncated = posts.length > MAX_PINS;
+      if (truncated || plan.radiusKm === search.radiusKm)
+        return {
+          posts: posts.slice(0, MAX_PINS).map(toMillimetres),
+          truncated,
+        };
+      // Dates and blocks thin the posts out in ways that the sample does not know.
+      aim *= Math.min(16, (1.5 * PAGE) / posts.length);
+    }
+  };
+}

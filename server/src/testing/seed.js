@@ -1,0 +1,99 @@
+import { isoTime, RADIUS_KM, utcDate } from "@lost-pet-map/core";
+import { sql } from "kysely";
+import { isPostgres, newId } from "../database/index.js";
+import { photoUrl } from "../media/index.js";
+import { photoIdOf } from "../media/urls.js";
+import { locationColumns } from "../nearby/index.js";
+import { areaNameAt } from "../places/index.js";
+import { uploadPhoto } from "./posts.js";
+import { signIn } from "./server.js";
+
+const BATCH = 1000;
+
+/** Adds a member who never signs in, and gives their id. */
+export async function seedMember(app, displayName = "Seeded member") {
+  const id = newId();
+  await app.db
+    .insertInto("users")
+    .values({
+      id,
+      displayName,
+      defaultRadiusKm: RADIUS_KM.initial,
+      createdAt: app.clock(),
+    })
+    .execute();
+  return id;
+}
+
+function toRow(post, defaults) {
+  const { category = "lost", status = "open" } = post;
+  const { createdAt = defaults.now } = post;
+  const steps = status === "open" ? ["open"] : ["open", status];
+  return {
+    id: post.id ?? newId(),
+    ownerId: post.ownerId ?? defaults.ownerId,
+    category,
+    species: post.species ?? "dog",
+    breed: post.breed ?? "",
+    sex: post.sex ?? "unknown",
+    size: post.size ?? "medium",
+    color: post.color ?? "",
+    traits: JSON.stringify(post.traits ?? []),
+    description: post.description ?? "A seeded post.",
+    eventDate:
+      category === "adoption" ? null : (post.eventDate ?? utcDate(createdAt)),
+    lat: post.lat,
+    lng: post.lng,
+    ...locationColumns(post),
+    areaName: post.areaName ?? areaNameAt(post),
+    photoUrls: JSON.stringify(
+      post.photoUrls ?? [defaults.photoUrl ?? photoUrl(newId())],
+    ),
+    status,
+    history: JSON.stringify(
+      steps.map((step) => ({ status: step, at: isoTime(createdAt) })),
+    ),
+    visibility: post.visibility ?? "visible",
+    createdAt,
+    updatedAt: createdAt,
+  };
+}
+
+// One JSON parameter, since building a statement of 24,000 values takes longer than running it.
+function insertRows(db, rows) {
+  const names = Object.keys(rows[0]);
+  const columns = sql.join(names.map((name) => sql.id(name)));
+  const source = isPostgres(db)
+    ? sql`${columns} from json_populate_recordset(null::posts, ${JSON.stringify(rows)})`
+    : sql`${sql.join(names.map((_, at) => sql`value ->> ${sql.lit(at)}`))}
+        from jsonb_each(${JSON.stringify(rows.map(Object.values))})`;
+  return sql`insert into posts (${columns}) select ${source}`.execute(db);
+}
+
+/**
+ * Writes posts straight to the database, past quotas and signals, and gives their rows.
+ * Each needs only `lat` and `lng`; `createdAt` is in milliseconds. They belong to
+ * `ownerId`, or to a new member. With `photo` (JPEG bytes) they share one real,
+ * public photo; otherwise their photos do not exist.
+ */
+export async function seedPosts(app, posts, { ownerId, photo } = {}) {
+  const defaults = {
+    now: app.clock(),
+    ownerId: ownerId ?? (await seedMember(app)),
+    photoUrl:
+      photo && (await uploadPhoto(await signIn(app.listeningOrigin), photo)),
+  };
+  const rows = posts.map((post) => toRow(post, defaults));
+  await app.db.transaction().execute(async (trx) => {
+    for (let at = 0; at < rows.length; at += BATCH)
+      await insertRows(trx, rows.slice(at, at + BATCH));
+    if (!photo) return;
+    // As an avatar it stays public whatever becomes of any one post.
+    await trx
+      .updateTable("photos")
+      .set({ usedAs: "avatar", usedIn: defaults.ownerId })
+      .where("id", "=", photoIdOf(defaults.photoUrl))
+      .execute();
+  });
+  return rows;
+}
