@@ -104,19 +104,20 @@ export const nextEvent = async (socket, name) =>
 
 /**
  * A real server on a free port, stopped when the test `t` ends. Its clock
- * stands still until `advance(ms)` moves it.
+ * stands still, unless it is `ticking`, and `advance(ms)` moves it.
  */
-export async function startServer(t, env = {}) {
+export async function startServer(t, env = {}, { ticking = false } = {}) {
   const storage = await createScratchStorage();
   const settings = readSettings({ AUTH_STAND_IN: "1", ...storage.env, ...env });
-  let now = Date.now();
+  const startedAt = Date.now();
+  let advancedMs = 0;
   const printed = [];
   const output = { write: (text) => printed.push(text) };
 
   const server = {
     printed,
-    now: () => now,
-    advance: (ms) => (now += ms),
+    now: () => (ticking ? Date.now() : startedAt) + advancedMs,
+    advance: (ms) => (advancedMs += ms),
     signIn: (displayName, email) => signIn(server.origin, displayName, email),
     async restart() {
       await server.app.close();
