@@ -1,0 +1,29 @@
+const project = (platform) => {
+  const { watchPlugins, ...preset } = require(
+    `jest-expo/${platform}/jest-preset`,
+  );
+  return {
+    ...preset,
+    setupFilesAfterEnv: ["<rootDir>/src/testing/setup.js"],
+    transformIgnorePatterns: [
+      "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@sentry/react-native|@shopify|@bam.tech|standard-navigation|supercluster|kdbush))",
+      ...preset.transformIgnorePatterns.slice(1),
+    ],
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      "^~/(.*)$": "<rootDir>/src/$1",
+      // Their Node builds reach the real server, as Jest has no XMLHttpRequest or WebSocket.
+      "^axios$": require.resolve("axios"),
+      "^ws$": require.resolve("ws", {
+        paths: [require.resolve("engine.io-client")],
+      }),
+    },
+  };
+};
+
+module.exports = {
+  projects: [project("ios"), project("android")],
+  globalSetup: "<rootDir>/src/testing/start-server.mjs",
+  globalTeardown: "<rootDir>/src/testing/stop-server.mjs",
+  testTimeout: 60_000,
+};

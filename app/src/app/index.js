@@ -1,0 +1,34 @@
+import { useFonts } from "expo-font";
+import { StatusBar } from "expo-status-bar";
+import { useEffect } from "react";
+import Loading from "~/components/Loading";
+import { restoreLanguage } from "~/i18n";
+import Navigation from "~/navigation";
+import { watchDevice } from "~/network/watchDevice";
+import Welcome from "~/scenes/Welcome";
+import { restoreSession, useSession, useUser } from "~/stores/session";
+import { FONT_FILES } from "~/theme";
+import Providers from "./Providers";
+
+function Root() {
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  const phase = useSession((session) => session.phase);
+  const hasName = useUser(({ user }) => Boolean(user?.displayName));
+
+  useEffect(() => {
+    restoreLanguage().finally(restoreSession);
+    return watchDevice();
+  }, []);
+
+  if (phase === "starting" || !(fontsLoaded || fontError)) return <Loading />;
+  return phase === "signedIn" && hasName ? <Navigation /> : <Welcome />;
+}
+
+export default function App() {
+  return (
+    <Providers>
+      <StatusBar style="light" />
+      <Root />
+    </Providers>
+  );
+}

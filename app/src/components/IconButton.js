@@ -1,0 +1,22 @@
+import { StyleSheet } from "react-native";
+import Icon from "./Icon";
+import Touchable from "./Touchable";
+
+export default function IconButton({
+  icon,
+  label,
+  color,
+  size = 24,
+  style,
+  ...props
+}) {
+  return (
+    <Touchable aria-label={label} style={[styles.button, style]} {...props}>
+      <Icon name={icon} size={size} color={color} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignItems: "center", justifyContent: "center" },
+});

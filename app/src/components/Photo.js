@@ -1,0 +1,39 @@
+import { Image } from "expo-image";
+import { useMemo } from "react";
+import { absoluteUrl } from "~/network/address";
+import { authHeaders } from "~/network/credentials";
+import { followAccount } from "~/storage/account";
+import { useTheme } from "~/theme";
+
+// The cache holds chat photos too.
+followAccount({
+  erase: () => Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]),
+});
+
+/**
+ * A photo from the server or a local file. `isPrivate` sends the token, which a chat's
+ * photo and a hidden post's need. Without a `label` it is decorative.
+ */
+export default function Photo({ url, isPrivate, label = "", style, ...props }) {
+  const { colors } = useTheme();
+  const source = useMemo(
+    () =>
+      url && {
+        uri: absoluteUrl(url),
+        headers: isPrivate && url.startsWith("/") ? authHeaders() : undefined,
+      },
+    [url, isPrivate],
+  );
+  return (
+    <Image
+      source={source}
+      recyclingKey={url}
+      cachePolicy="memory-disk"
+      accessible={Boolean(label)}
+      accessibilityLabel={label}
+      accessibilityIgnoresInvertColors
+      style={[{ backgroundColor: colors.surfaceVariant }, style]}
+      {...props}
+    />
+  );
+}

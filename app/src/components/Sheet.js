@@ -1,0 +1,71 @@
+import {
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+  KeyboardAvoidingView,
+} from "react-native";
+import { Text } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { themedStyles } from "~/theme";
+
+/** A panel that rises over the screen while it is mounted. Back, or a tap outside, dismisses it. */
+export default function Sheet({ title, onDismiss, children, testID }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onDismiss}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={onDismiss}
+          style={StyleSheet.absoluteFill}
+        />
+        <View
+          testID={testID}
+          style={styles.sheet}
+          onAccessibilityEscape={onDismiss}
+        >
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              styles.content,
+              { paddingBottom: 16 + insets.bottom },
+            ]}
+          >
+            <Text variant="titleLarge" role="heading">
+              {title}
+            </Text>
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  backdrop: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "flex-end",
+    backgroundColor: colors.backdrop,
+  },
+  sheet: {
+    width: "100%",
+    maxWidth: 560,
+    maxHeight: "88%",
+    borderTopLeftRadius: 20,
+    borderTopRightRadius: 20,
+    backgroundColor: colors.elevation.level3,
+  },
+  content: { gap: 12, padding: 20 },
+}));

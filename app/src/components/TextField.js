@@ -1,0 +1,30 @@
+import { useController } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+import { Text, TextInput } from "react-native-paper";
+import FieldNote from "./FieldNote";
+
+/** A field of a react-hook-form form. Its label stands above it, where large text can wrap. */
+export default function TextField({ control, name, label, hint, ...props }) {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <View style={styles.field}>
+      <Text variant="labelMedium" aria-hidden>
+        {label}
+      </Text>
+      <TextInput
+        ref={field.ref}
+        mode="outlined"
+        aria-label={label}
+        aria-invalid={fieldState.invalid}
+        error={fieldState.invalid}
+        value={field.value}
+        onChangeText={field.onChange}
+        onBlur={field.onBlur}
+        {...props}
+      />
+      <FieldNote error={fieldState.error?.message} hint={hint} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ field: { gap: 4 } });

@@ -1,0 +1,44 @@
+import { UNKNOWN_AREA } from "@lost-pet-map/core";
+import moment from "moment";
+import "moment/locale/pt-br";
+import i18n from ".";
+
+const MOMENT_LOCALES = { en: "en", pt: "pt-br" };
+const SHORT_UNITS = { m: "1 min", mm: "%d min", h: "1 h", hh: "%d h" };
+Object.values(MOMENT_LOCALES).forEach((locale) =>
+  moment.updateLocale(locale, { relativeTime: SHORT_UNITS }),
+);
+moment.relativeTimeRounding(Math.floor);
+Object.entries({ s: 60, m: 60, h: 24, d: 31, M: 12 }).forEach(([unit, limit]) =>
+  moment.relativeTimeThreshold(unit, limit),
+);
+
+/** A moment in the app's language. A calendar date ("2027-01-05") stays that day in every zone. */
+export const localMoment = (time) =>
+  moment(time).locale(MOMENT_LOCALES[i18n.language]);
+
+/** "3 h ago". A clock that runs behind the server's reads "just now", never "in 2 min". */
+export const formatAge = (time, now = Date.now()) =>
+  moment(now).diff(time, "minutes") < 1
+    ? i18n.t("common.justNow")
+    : localMoment(time).from(now);
+
+export const formatDate = (time) => localMoment(time).format("LL");
+export const formatTime = (time) => localMoment(time).format("LT");
+export const formatDateTime = (time) => localMoment(time).format("lll");
+
+export function formatDistance(km) {
+  const metres = Math.round(km * 100) * 10;
+  if (metres < 1000) return `${metres} m`;
+  return `${km.toLocaleString(i18n.language, { maximumFractionDigits: km < 10 ? 1 : 0 })} km`;
+}
+
+export const formatArea = (areaName) =>
+  !areaName || areaName === UNKNOWN_AREA ? i18n.t("unknownArea") : areaName;
+
+/** What to tell the user about a ServerError, or about an outbox entry's `refusal`. */
+export function describeError(error) {
+  const { code, retryAfterMs } = error.body ?? error;
+  const when = retryAfterMs && formatDateTime(Date.now() + retryAfterMs);
+  return i18n.t([`errors.${code}`, "errors.unexpected"], { when });
+}

@@ -1,0 +1,21 @@
+export default {
+  tagline: "Lost, found and adoptable pets near you.",
+  expired:
+    "Your session has ended. Sign in again: drafts and unsent messages are kept.",
+  email: "E-mail",
+  emailHint: "We send you a code. No password needed.",
+  emailInvalid: "Enter an e-mail address, like name@example.com.",
+  sendCode: "Send me a code",
+  codeTitle: "Check your e-mail",
+  codeSent: "We sent a six-digit code to {{email}}. It works for ten minutes.",
+  standIn: "This is a trial server: the code is 000000.",
+  code: "Code",
+  codeInvalid: "Enter the six digits from the e-mail.",
+  signIn: "Sign in",
+  resend: "Send a new code",
+  resent: "A new code is on its way. The old one no longer works.",
+  changeEmail: "Use another e-mail",
+  nameTitle: "What should people call you?",
+  nameHint: "Shown on your posts and in chats. A first name is enough.",
+  name: "Display name",
+};

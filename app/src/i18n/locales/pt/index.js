@@ -1,0 +1,29 @@
+import { WORDS } from "@lost-pet-map/core";
+import common from "./common";
+import errors from "./errors";
+import welcome from "./welcome";
+// map
+
+// form
+
+// post
+
+// chat
+
+// profile
+
+export default {
+  ...WORDS.pt,
+  common,
+  errors,
+  welcome,
+  // map
+
+  // form
+
+  // post
+
+  // chat
+
+  // profile
+};

@@ -1,0 +1,22 @@
+export default {
+  tagline: "Pets perdidos, encontrados e para adoção perto de você.",
+  expired:
+    "Sua sessão terminou. Entre de novo: rascunhos e mensagens não enviadas estão guardados.",
+  email: "E-mail",
+  emailHint: "Enviamos um código. Não precisa de senha.",
+  emailInvalid: "Digite um e-mail, como nome@exemplo.com.",
+  sendCode: "Receber um código",
+  codeTitle: "Veja o seu e-mail",
+  codeSent:
+    "Enviamos um código de seis dígitos para {{email}}. Ele vale por dez minutos.",
+  standIn: "Este é um servidor de teste: o código é 000000.",
+  code: "Código",
+  codeInvalid: "Digite os seis dígitos do e-mail.",
+  signIn: "Entrar",
+  resend: "Enviar um novo código",
+  resent: "Um novo código está a caminho. O anterior não vale mais.",
+  changeEmail: "Usar outro e-mail",
+  nameTitle: "Como você quer ser chamado?",
+  nameHint: "Aparece nas suas publicações e conversas. O primeiro nome basta.",
+  name: "Nome de exibição",
+};

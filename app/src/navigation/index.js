@@ -1,0 +1,84 @@
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createStackNavigator } from "@react-navigation/stack";
+import { useEffect, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+import { useTheme } from "~/theme";
+import { BASE_PATH, forgetEntryLink, linkOptions } from "./entryLink";
+import Header from "./Header";
+import { SCREENS, TABS } from "./screens";
+import Tabs from "./Tabs";
+
+const Stack = createStackNavigator();
+
+const pathsOf = (screens) =>
+  Object.fromEntries(
+    screens
+      .filter(({ path }) => path !== undefined)
+      .map(({ name, path }) => [name, path]),
+  );
+
+const linking = {
+  ...linkOptions,
+  config: {
+    path: BASE_PATH,
+    // A link opens over the tabs, so that Back leads to the map.
+    initialRouteName: "Tabs",
+    screens: { Tabs: { screens: pathsOf(TABS) }, ...pathsOf(SCREENS) },
+  },
+};
+
+function useNavigationTheme() {
+  const { dark, colors } = useTheme();
+  return useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark,
+      colors: {
+        primary: colors.primary,
+        background: colors.background,
+        card: colors.surface,
+        text: colors.onSurface,
+        border: colors.outlineVariant,
+        notification: colors.error,
+      },
+    }),
+    [dark, colors],
+  );
+}
+
+/** The signed-in app. It mounts after sign-in, and then opens the link that led here. */
+export default function Navigation() {
+  const { t } = useTranslation();
+  const theme = useNavigationTheme();
+  useEffect(() => forgetEntryLink, []);
+
+  return (
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      documentTitle={{ formatter: () => t("common.appName") }}
+    >
+      <Stack.Navigator
+        screenOptions={{
+          header: (props) => <Header {...props} />,
+          headerMode: "screen",
+          cardStyle: { flex: 1 },
+        }}
+      >
+        <Stack.Screen
+          name="Tabs"
+          component={Tabs}
+          options={{ headerShown: false }}
+        />
+        {SCREENS.map(({ name, scene, title }) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={scene}
+            options={{ title: title && t(title) }}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,20 @@
+/**
+ * A call that did not succeed, over HTTP or the socket. `code` is the server's, or
+ * "offline" when no answer came, or "cancelled". `body` is the whole answer.
+ */
+export default class ServerError extends Error {
+  constructor(body, status) {
+    super(body.message ?? body.code);
+    this.code = body.code;
+    this.status = status;
+    this.body = body;
+  }
+
+  /** Whether the same call may succeed later. */
+  get isPassing() {
+    return (
+      this.status >= 500 ||
+      ["offline", "cancelled", "server_error"].includes(this.code)
+    );
+  }
+}

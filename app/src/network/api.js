@@ -1,0 +1,70 @@
+import { SECOND } from "@lost-pet-map/core";
+import axios from "axios";
+import axiosRetry from "axios-retry";
+import { followAccount } from "~/storage/account";
+import { SERVER_URL } from "./address";
+import { reportReachable } from "./connection";
+import { authHeaders, currentToken, tokenRefused } from "./credentials";
+import ServerError from "./ServerError";
+
+const client = axios.create({ baseURL: SERVER_URL, timeout: 15 * SECOND });
+
+// Only reads retry here. The outbox retries writes, under their clientId.
+axiosRetry(client, {
+  retries: 2,
+  shouldResetTimeout: true,
+  retryDelay: (count) => axiosRetry.exponentialDelay(count, undefined, 150),
+  retryCondition: (error) =>
+    error.config?.method === "get" &&
+    !axios.isCancel(error) &&
+    !(error.response?.status < 500),
+});
+
+// An answer meant for one account must never land in the next one's stores.
+let sessionEnd = new AbortController();
+followAccount({
+  close() {
+    sessionEnd.abort();
+    sessionEnd = new AbortController();
+  },
+});
+
+function toServerError(error) {
+  if (axios.isCancel(error)) return new ServerError({ code: "cancelled" });
+  const { status, data } = error.response ?? {};
+  // An answer without a code is a proxy's or a Wi-Fi portal's, so ours was not reached.
+  reportReachable(Boolean(data?.code));
+  return data?.code
+    ? new ServerError(data, status)
+    : new ServerError({ code: "offline" });
+}
+
+async function call(config) {
+  const token = currentToken();
+  try {
+    const { data } = await client.request({
+      ...config,
+      headers: { ...authHeaders(), ...config.headers },
+      signal: sessionEnd.signal,
+      // Throws on a portal's HTML page, which would otherwise pass for a success.
+      responseType: "json",
+      transitional: { silentJSONParsing: false },
+    });
+    reportReachable(true);
+    return data;
+  } catch (cause) {
+    const error = toServerError(cause);
+    if (error.code === "unauthorized" && token && token === currentToken())
+      tokenRefused.emit();
+    throw error;
+  }
+}
+
+/** Each call gives the answer's body, or throws a ServerError. */
+export const api = {
+  get: (url, params) => call({ method: "get", url, params }),
+  post: (url, data = {}, config) =>
+    call({ method: "post", url, data, ...config }),
+  patch: (url, data) => call({ method: "patch", url, data }),
+  delete: (url) => call({ method: "delete", url }),
+};

@@ -1,0 +1,41 @@
+import { SECOND } from "@lost-pet-map/core";
+import axios from "axios";
+import { create } from "zustand";
+import { followAccount } from "~/storage/account";
+import { SERVER_URL } from "./address";
+
+const PROBE_EVERY_MS = 3 * SECOND;
+
+/** Whether our server answers. The system's own view of the network is only a hint. */
+export const useConnection = create(() => ({ online: true }));
+
+let probeTimer;
+let probing = null;
+let watching = false;
+
+followAccount({
+  open() {
+    watching = true;
+  },
+  close() {
+    watching = false;
+    reportReachable(true);
+  },
+});
+
+export function reportReachable(online) {
+  clearTimeout(probeTimer);
+  if (!online && watching) probeTimer = setTimeout(probeServer, PROBE_EVERY_MS);
+  if (online !== useConnection.getState().online)
+    useConnection.setState({ online });
+}
+
+export function probeServer() {
+  probing ??= axios
+    .get(`${SERVER_URL}/health`, { timeout: 10 * SECOND })
+    .then(
+      () => reportReachable(true),
+      () => reportReachable(false),
+    )
+    .finally(() => (probing = null));
+}

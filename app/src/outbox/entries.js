@@ -1,0 +1,46 @@
+import { create } from "zustand";
+import { accountRecords, bindToAccount } from "~/storage/account";
+import { ACCOUNT_KEYS } from "~/storage/keys";
+
+/**
+ * The writes that the server has not confirmed, oldest first. An entry is
+ * `{clientId, kind, lane, payload, dependsOn?, createdAt, limitedUntil?, refusal?}`.
+ */
+export const useOutbox = create(() => ({ entries: [] }));
+bindToAccount(useOutbox);
+
+// A record each, so that a write costs the same however many wait.
+const keyOf = (clientId) => ACCOUNT_KEYS.outbox + clientId;
+const inOrder = (entries) =>
+  [...entries].sort((a, b) => a.createdAt - b.createdAt);
+const without = (entries, clientId) =>
+  entries.filter((entry) => entry.clientId !== clientId);
+
+export const allEntries = () => useOutbox.getState().entries;
+export const findEntry = (clientId) =>
+  allEntries().find((entry) => entry.clientId === clientId);
+
+export async function loadEntries() {
+  useOutbox.setState({
+    entries: inOrder(await accountRecords.readUnder(ACCOUNT_KEYS.outbox)),
+  });
+}
+
+export async function storeEntry(entry) {
+  await accountRecords.write(keyOf(entry.clientId), entry);
+  useOutbox.setState(({ entries }) => ({
+    entries: inOrder([...without(entries, entry.clientId), entry]),
+  }));
+}
+
+export async function changeEntry(clientId, changes) {
+  const entry = findEntry(clientId);
+  if (entry) await storeEntry({ ...entry, ...changes });
+}
+
+export async function removeEntry(clientId) {
+  useOutbox.setState(({ entries }) => ({
+    entries: without(entries, clientId),
+  }));
+  await accountRecords.remove(keyOf(clientId));
+}

@@ -1,0 +1,40 @@
+import { Image } from "expo-image";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Text } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { themedStyles } from "~/theme";
+
+export default function Banner() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.banner, { paddingTop: 32 + insets.top }]}>
+      <Image
+        source={require("../../../assets/icon.png")}
+        accessibilityLabel=""
+        accessibilityIgnoresInvertColors
+        style={styles.logo}
+      />
+      <Text variant="headlineMedium" role="heading" style={styles.text}>
+        {t("common.appName")}
+      </Text>
+      <Text variant="bodyLarge" style={styles.text}>
+        {t("welcome.tagline")}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  banner: {
+    alignItems: "center",
+    gap: 6,
+    paddingHorizontal: 24,
+    paddingBottom: 56,
+    backgroundColor: colors.header,
+  },
+  logo: { width: 112, height: 112, borderRadius: 28 },
+  text: { textAlign: "center", color: colors.onHeader },
+}));

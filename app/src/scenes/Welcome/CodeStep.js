@@ -1,0 +1,60 @@
+import { codeVerifySchema } from "@lost-pet-map/core";
+import { useTranslation } from "react-i18next";
+import { Text } from "react-native-paper";
+import Button from "~/components/Button";
+import Notice from "~/components/Notice";
+import TextField from "~/components/TextField";
+import { showToast } from "~/components/Toasts";
+import { api } from "~/network/api";
+import { useServerConfig } from "~/stores/serverConfig";
+import { beginSession } from "~/stores/session";
+import { requestCode } from "./requestCode";
+import useStepForm from "./useStepForm";
+
+export default function CodeStep({ email, onBack }) {
+  const { t } = useTranslation();
+  const standIn = useServerConfig((config) => config.signInStandIn);
+  const { control, busy, submit, showError } = useStepForm(
+    codeVerifySchema,
+    "code",
+    {
+      defaultValues: { email, code: "" },
+      messages: { code: t("welcome.codeInvalid") },
+    },
+    async (values) =>
+      beginSession(await api.post("/auth/email/verify", values)),
+  );
+  const resend = () =>
+    requestCode(email).then(() => showToast(t("welcome.resent")), showError);
+
+  return (
+    <>
+      <Text variant="titleLarge" role="heading">
+        {t("welcome.codeTitle")}
+      </Text>
+      {standIn ? (
+        <Notice text={t("welcome.standIn")} />
+      ) : (
+        <Text variant="bodyMedium">{t("welcome.codeSent", { email })}</Text>
+      )}
+      <TextField
+        control={control}
+        name="code"
+        label={t("welcome.code")}
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+        onSubmitEditing={submit}
+      />
+      <Button loading={busy} onPress={submit}>
+        {t("welcome.signIn")}
+      </Button>
+      <Button mode="text" onPress={resend}>
+        {t("welcome.resend")}
+      </Button>
+      <Button mode="text" onPress={onBack}>
+        {t("welcome.changeEmail")}
+      </Button>
+    </>
+  );
+}

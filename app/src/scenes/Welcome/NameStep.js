@@ -1,0 +1,44 @@
+import { displayNameSchema } from "@lost-pet-map/core";
+import { useTranslation } from "react-i18next";
+import { Text } from "react-native-paper";
+import Button from "~/components/Button";
+import TextField from "~/components/TextField";
+import { api } from "~/network/api";
+import { setUser, signOut } from "~/stores/session";
+import useStepForm from "./useStepForm";
+
+export default function NameStep() {
+  const { t, i18n } = useTranslation();
+  const { control, busy, submit } = useStepForm(
+    displayNameSchema,
+    "displayName",
+    { defaultValues: { displayName: "" } },
+    async (values) =>
+      setUser(
+        await api.patch("/users/me", { ...values, language: i18n.language }),
+      ),
+  );
+  return (
+    <>
+      <Text variant="titleLarge" role="heading">
+        {t("welcome.nameTitle")}
+      </Text>
+      <TextField
+        control={control}
+        name="displayName"
+        label={t("welcome.name")}
+        hint={t("welcome.nameHint")}
+        autoComplete="given-name"
+        autoCapitalize="words"
+        autoFocus
+        onSubmitEditing={submit}
+      />
+      <Button loading={busy} onPress={submit}>
+        {t("common.continue")}
+      </Button>
+      <Button mode="text" onPress={signOut}>
+        {t("common.signOut")}
+      </Button>
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import { useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import Card from "~/components/Card";
+import Notice from "~/components/Notice";
+import Page from "~/components/Page";
+import { loadServerConfig } from "~/stores/serverConfig";
+import { useSession } from "~/stores/session";
+import { themedStyles } from "~/theme";
+import Banner from "./Banner";
+import CodeStep from "./CodeStep";
+import EmailStep from "./EmailStep";
+import NameStep from "./NameStep";
+
+export default function Welcome() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { phase, expired } = useSession();
+  const [{ email, codeSent }, setProgress] = useState({ email: "" });
+
+  useEffect(() => {
+    loadServerConfig();
+  }, []);
+
+  function step() {
+    if (phase === "signedIn") return <NameStep />;
+    if (codeSent)
+      return <CodeStep email={email} onBack={() => setProgress({ email })} />;
+    return (
+      <EmailStep
+        email={email}
+        onSent={(sentTo) => setProgress({ email: sentTo, codeSent: true })}
+      />
+    );
+  }
+
+  return (
+    <Page contentStyle={styles.page}>
+      <Banner />
+      <Card style={styles.card}>
+        {expired && <Notice tone="warning" text={t("welcome.expired")} />}
+        {step()}
+      </Card>
+    </Page>
+  );
+}
+
+const useStyles = themedStyles(() => ({
+  page: { padding: 0, gap: 0 },
+  card: { marginHorizontal: 16, marginTop: -28, gap: 14 },
+}));

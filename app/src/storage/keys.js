@@ -1,0 +1,14 @@
+export const TOKEN_KEY = "token";
+
+/** Kept for the device, whoever signs in. */
+export const DEVICE_KEYS = {
+  language: "device/language",
+};
+
+/** Kept for each account, and erased when it signs out. A name ending in "/" starts many keys. */
+export const ACCOUNT_KEYS = {
+  user: "user",
+  outbox: "outbox/",
+};
+
+export const accountPrefix = (userId) => `account/${userId}/`;

@@ -1,0 +1,19 @@
+import axios from "axios";
+import { randomId } from "~/lib/randomId";
+
+/** A new member of the test server: `{token, user}`, and `http`, an axios that calls as them. */
+export async function createMember(
+  displayName = "Member",
+  email = `${randomId()}@example.com`,
+) {
+  const baseURL = process.env.EXPO_PUBLIC_API_URL;
+  const { token } = (
+    await axios.post(`${baseURL}/auth/email/verify`, { email, code: "000000" })
+  ).data;
+  const http = axios.create({
+    baseURL,
+    headers: { Authorization: `Bearer ${token}` },
+  });
+  const user = (await http.patch("/users/me", { displayName })).data;
+  return { token, user, http };
+}

@@ -1,0 +1,67 @@
+import { StyleSheet } from "react-native";
+import { MD3DarkTheme, MD3LightTheme, useTheme } from "react-native-paper";
+import dark from "./dark";
+import { fonts } from "./fonts";
+import light from "./light";
+
+export { useTheme };
+export { FONT_FILES, REGULAR, STRONG } from "./fonts";
+
+export const TOUCH_TARGET = 44;
+export const RADIUS = 12;
+
+// The same in both schemes, so that a colour always means one thing. All carry `onColor` text.
+export const PET_COLORS = {
+  lost: "#c92a2a",
+  found: "#1971c2",
+  adoption: "#237032",
+  resolved: "#5c6675",
+  onColor: "#ffffff",
+};
+export const AVATAR_COLORS = [
+  "#5f3dc4",
+  "#0b7285",
+  "#a61e4d",
+  "#9c4a06",
+  "#364fc7",
+  "#087f5b",
+];
+
+export const CATEGORY_ICONS = {
+  lost: "alert",
+  found: "hand-heart",
+  adoption: "home-heart",
+};
+export const SPECIES_ICONS = { dog: "dog", cat: "cat", other: "paw" };
+
+const build = (base, { colors, raisedSurface }) => ({
+  ...base,
+  fonts,
+  roundness: 3,
+  colors: {
+    ...base.colors,
+    ...colors,
+    elevation: {
+      level0: "transparent",
+      ...Object.fromEntries(
+        [1, 2, 3, 4, 5].map((level) => [`level${level}`, raisedSurface]),
+      ),
+    },
+  },
+});
+
+export const THEMES = {
+  light: build(MD3LightTheme, light),
+  dark: build(MD3DarkTheme, dark),
+};
+
+/** Makes a hook that gives `describe(theme)` as a style sheet, built once per scheme. */
+export function themedStyles(describe) {
+  const sheets = new WeakMap();
+  return function useStyles() {
+    const theme = useTheme();
+    if (!sheets.has(theme))
+      sheets.set(theme, StyleSheet.create(describe(theme)));
+    return sheets.get(theme);
+  };
+}
