@@ -1,0 +1,15 @@
+import { findChromium } from "../scripts/steps/browser.js";
+
+export default {
+  outputDir: "../test-results",
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  reporter: "list",
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    actionTimeout: 30_000,
+    launchOptions: { executablePath: findChromium() },
+  },
+};

@@ -1,0 +1,96 @@
+import AxeBuilder from "@axe-core/playwright";
+import { test as base, expect } from "@playwright/test";
+import { startServer } from "../../server/src/testing/server.js";
+
+export { expect };
+
+export const SAO_PAULO = { lat: -23.5505, lng: -46.6333 };
+
+/** What Chromium itself logs when the network is cut. */
+export const NETWORK_DOWN = /net::ERR_|WebSocket connection to .* failed/;
+
+export const test = base.extend({
+  /** Settings for this test's server: `test.use({ serverEnv: {...} })`. */
+  serverEnv: [{}, { option: true }],
+
+  /** A real server with an empty database, for this test alone. */
+  server: async ({ serverEnv }, provide) => {
+    let stop;
+    await provide(
+      await startServer({ after: (hook) => (stop = hook) }, serverEnv, {
+        ticking: true,
+      }),
+    );
+    await stop();
+  },
+
+  /**
+   * `openApp(member, options)` gives a page on a phone of its own, signed in unless `member`
+   * is null. With `location: null` the permission is denied. Any console error fails the
+   * test, unless it matches one of `expectedErrors`.
+   */
+  openApp: async ({ browser, server }, provide) => {
+    const contexts = [];
+    const errors = [];
+    await provide(
+      async (
+        member,
+        {
+          path = "",
+          location = SAO_PAULO,
+          expectedErrors = [],
+          ...device
+        } = {},
+      ) => {
+        const context = await browser.newContext({
+          baseURL: server.origin,
+          viewport: { width: 390, height: 844 },
+          locale: "en-US",
+          geolocation: location
+            ? { latitude: location.lat, longitude: location.lng }
+            : undefined,
+          permissions: location ? ["geolocation"] : [],
+          storageState: {
+            cookies: [],
+            origins: member
+              ? [
+                  {
+                    origin: server.origin,
+                    localStorage: [{ name: "token", value: member.token }],
+                  },
+                ]
+              : [],
+          },
+          ...device,
+        });
+        contexts.push(context);
+        const page = await context.newPage();
+        page.on("pageerror", (error) => errors.push(error.stack));
+        page.on("console", (message) => {
+          const expected = expectedErrors.some((pattern) =>
+            pattern.test(message.text()),
+          );
+          if (message.type() === "error" && !expected)
+            errors.push(`${message.text()} ${message.location().url}`);
+        });
+        await page.goto(`/app/${path}`);
+        return page;
+      },
+    );
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(errors).toEqual([]);
+  },
+});
+
+export const button = (page, name) =>
+  page.getByRole("button", { name, exact: typeof name === "string" });
+
+export async function expectAccessible(page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const serious = violations
+    .filter(({ impact }) => impact === "serious" || impact === "critical")
+    .map(
+      ({ id, nodes }) => `${id}: ${nodes.map((node) => node.html).join("\n")}`,
+    );
+  expect(serious).toEqual([]);
+}

@@ -1,0 +1,62 @@
+import {
+  button,
+  expect,
+  expectAccessible,
+  NETWORK_DOWN,
+  test,
+} from "./support/fixtures.js";
+
+test.describe("under default settings", () => {
+  test.use({ serverEnv: { AUTH_STAND_IN: "" } });
+
+  test("a new user signs in with the mailed code, not with 000000, and picks a name", async ({
+    server,
+    openApp,
+  }) => {
+    const page = await openApp(null, { expectedErrors: [/401/] });
+    await page.getByLabel("E-mail").fill("not an address");
+    await button(page, "Send me a code").click();
+    await expect(page.getByRole("alert")).toHaveText(/Enter an e-mail address/);
+    await expectAccessible(page);
+
+    await page.getByLabel("E-mail").fill(" Owner@Example.com ");
+    await button(page, "Send me a code").click();
+    await page.getByLabel("Code").fill("000000");
+    await button(page, "Sign in").click();
+    await expect(page.getByRole("alert")).toHaveText(
+      "That code is wrong or has expired.",
+    );
+
+    const [, code] = /owner@example\.com: (\d{6})/.exec(
+      server.printed.join(""),
+    );
+    await page.getByLabel("Code").fill(`${code.slice(0, 3)} ${code.slice(3)}`);
+    await button(page, "Sign in").click();
+    await page.getByLabel("Display name").fill(" A ");
+    await button(page, "Continue").click();
+    await expect(page.getByRole("alert")).toHaveText(
+      "Use at least 2 characters.",
+    );
+    await page.getByLabel("Display name").fill("Owner");
+    await button(page, "Continue").click();
+    await expect(page.getByTestId("tab-profile")).toBeVisible();
+  });
+});
+
+test("an unreachable server keeps the session, and a refused token leads to Welcome", async ({
+  server,
+  openApp,
+}) => {
+  const member = await server.signIn();
+  const page = await openApp(member, { expectedErrors: [NETWORK_DOWN, /401/] });
+  await expect(page.getByTestId("tab-profile")).toBeVisible();
+
+  await page.context().setOffline(true);
+  await expect(page.getByTestId("offline-bar")).toBeVisible();
+  await expect(page.getByTestId("tab-profile")).toBeVisible();
+  await page.context().setOffline(false);
+  await expect(page.getByTestId("offline-bar")).toBeHidden();
+
+  await member.post("/auth/sign-out");
+  await expect(page.getByText("Your session has ended.")).toBeVisible();
+});

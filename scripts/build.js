@@ -1,0 +1,5 @@
+import { installPackages } from "./steps/install.js";
+import { buildWebApp } from "./steps/web-app.js";
+
+await installPackages();
+await buildWebApp();

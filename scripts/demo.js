@@ -1,0 +1,3 @@
+import "./build.js";
+
+await import("../server/src/demo/serve.js");
