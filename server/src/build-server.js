@@ -7,6 +7,7 @@ import { addJobQueue } from "./jobs/index.js";
 import { media } from "./media/index.js";
 import { moderation } from "./moderation/index.js";
 import { nearby } from "./nearby/index.js";
+import { places } from "./places/index.js";
 import { handleErrors, sendError } from "./plugins/errors.js";
 import { addHttpBasics } from "./plugins/http.js";
 import { loggerOptions } from "./plugins/logging.js";
@@ -26,7 +27,7 @@ const FEATURES = [
   posts,
   moderation,
 
-  // places
+  places,
   nearby,
 
   chat,

@@ -1,0 +1,74 @@
+import { execFileSync } from "node:child_process";
+import { createHash } from "node:crypto";
+import fs from "node:fs";
+import path from "node:path";
+import { fileURLToPath } from "node:url";
+import Database from "better-sqlite3";
+import { around } from "geokdbush";
+import KDBush from "kdbush";
+import { SOURCE_FILES } from "./sources.js";
+
+const beside = (name) => fileURLToPath(new URL(name, import.meta.url));
+const COMPILER = [
+  "compile",
+  "neighbourhoods",
+  "regions",
+  "sources",
+  "spelling",
+];
+const PREFIX_MATCHES = 40;
+
+/** Compiles the bundled city data once, and again when it or its compiler changes. */
+function compiledFile() {
+  const version = createHash("sha256");
+  for (const name of COMPILER)
+    version.update(fs.readFileSync(beside(`${name}.js`)));
+  for (const source of SOURCE_FILES)
+    version.update(`${fs.statSync(source).size}`);
+  const file = beside(
+    `../../.cache/places-${version.digest("hex").slice(0, 12)}.sqlite`,
+  );
+  if (!fs.existsSync(file)) {
+    fs.mkdirSync(path.dirname(file), { recursive: true });
+    execFileSync(process.execPath, [beside("compile.js"), file]);
+  }
+  return file;
+}
+
+function open() {
+  const database = new Database(compiledFile(), { readonly: true });
+  const treeBytes = database.prepare("select tree from points").pluck().get();
+  const tree = KDBush.from(new Uint8Array(treeBytes).buffer);
+  const byId = database.prepare("select * from places where id = ?");
+  const byName = database.prepare(
+    "select places.*, isAlias from names join places using (id) where key = ?",
+  );
+  const largestWithPrefix = (condition) => `
+    select * from (
+      select id, isAlias from names
+      where key > @key and key < @key || char(1114111) and ${condition}
+      order by id limit ${PREFIX_MATCHES}
+    )`;
+  const byPrefix = database.prepare(`
+    select places.*, isAlias from (
+      ${largestWithPrefix("true")} union
+      ${largestWithPrefix("abs(lat - @lat) < 1 and abs(lng - @lng) < 1.5")}
+    ) join places using (id)`);
+
+  return {
+    place: (id) => byId.get(id),
+    named: (key) => byName.all(key),
+    /** The largest in the world, and the largest around a point if there is one. */
+    startingWith: (key, { lat = null, lng = null } = {}) =>
+      byPrefix.all({ key, lat, lng }),
+    nearest: ({ lat, lng }, withinKm) =>
+      around(tree, lng, lat, 1, withinKm).map((id) => byId.get(id))[0],
+    idsWithin: ({ south, west, north, east }) =>
+      tree.range(west, south, east, north),
+  };
+}
+
+let opened;
+
+/** The world's places, read from disk as needed. A smaller `id` is a larger place. */
+export const gazetteer = () => (opened ??= open());

@@ -1,0 +1,87 @@
+import { distanceKm } from "@lost-pet-map/core";
+import { groupBy } from "./sources.js";
+import { keyOf } from "./spelling.js";
+
+// In these countries a district of the data is one municipality, named as its seat is.
+const MUNICIPAL_COUNTRIES = ["BR", "PT"];
+const TYPICAL_SEAT_POPULATION = 8000;
+const MIN_CITY_POPULATION = 100_000;
+const PEOPLE_PER_KM2 = 4000;
+
+const stateOf = (place) => `${place.country}.${place.stateCode}`;
+
+function joinMunicipality(places, inState) {
+  const { district } = places[0];
+  const key = keyOf(district);
+  const isSeat = (place) => keyOf(place.name) === key;
+  // A seat may lack its district, or keep an older spelling ("Itapagé" for "Itapajé").
+  const seats = places.filter(isSeat);
+  const seat =
+    seats.find((place) => place.hasDetails) ??
+    seats[0] ??
+    inState.find((place) => !place.district && isSeat(place)) ??
+    (places.length === 1 && keyOf(places[0].name).startsWith(key.slice(0, 3))
+      ? Object.assign(places[0], { name: district })
+      : null);
+  if (seat) {
+    seat.population ||= TYPICAL_SEAT_POPULATION;
+    seat.names.push(district);
+  }
+  for (const place of places)
+    if (!isSeat(place)) place.city = seat?.name ?? district;
+}
+
+/** Without borders to go by, a section belongs to the city that is large enough to reach it. */
+function joinNearestCity(places) {
+  const cities = places.filter(
+    (place) => place.population >= MIN_CITY_POPULATION && !place.isSection,
+  );
+  for (const place of places) {
+    if (place.hasDetails && !place.isSection) continue;
+    const [nearest] = cities
+      .filter((city) => !city.district || city.district === place.district)
+      .map((city) => ({
+        city,
+        depth:
+          distanceKm(city, place) /
+          Math.sqrt(city.population / PEOPLE_PER_KM2 / Math.PI),
+      }))
+      .sort((a, b) => a.depth - b.depth);
+    // A place of unknown kind may be a town next door, unless it lies well inside.
+    if (nearest?.depth < (place.isSection ? 1 : 0.5))
+      place.city = nearest.city.name;
+  }
+}
+
+/** Many neighbourhoods come without accents, which their country's other names supply. */
+function restoreAccents(places) {
+  const words = places.flatMap(({ name, city }) =>
+    city ? [] : name.split(" "),
+  );
+  const spellings = groupBy(words, keyOf);
+  const accented = (word) => {
+    const known = spellings.get(keyOf(word)) ?? [];
+    return known.includes(word) || !/^[A-Z][a-z]{2,}$/.test(word)
+      ? word
+      : (known.find((other) => /^\p{Lu}\p{Ll}+$/u.test(other)) ?? word);
+  };
+  for (const place of places)
+    if (place.city) place.name = place.name.split(" ").map(accented).join(" ");
+}
+
+/** Sets `city` on each place that is a part of one. */
+export function joinCities(places) {
+  for (const inState of groupBy(places, stateOf).values()) {
+    if (!MUNICIPAL_COUNTRIES.includes(inState[0].country)) {
+      joinNearestCity(inState);
+      continue;
+    }
+    for (const [district, members] of groupBy(
+      inState,
+      (place) => place.district,
+    ))
+      if (district) joinMunicipality(members, inState);
+  }
+  for (const code of MUNICIPAL_COUNTRIES)
+    restoreAccents(places.filter(({ country }) => country === code));
+}
