@@ -8,6 +8,7 @@ import { media } from "./media/index.js";
 import { moderation } from "./moderation/index.js";
 import { nearby } from "./nearby/index.js";
 import { places } from "./places/index.js";
+import { notifications } from "./notifications/index.js";
 import { handleErrors, sendError } from "./plugins/errors.js";
 import { addHttpBasics } from "./plugins/http.js";
 import { loggerOptions } from "./plugins/logging.js";
@@ -31,7 +32,7 @@ const FEATURES = [
   nearby,
 
   chat,
-  // notifications
+  notifications,
   serveWebApp,
 ];
 

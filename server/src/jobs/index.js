@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
 import { HOUR, MINUTE, SECOND } from "@lost-pet-map/core";
 import { newId } from "../database/index.js";
 
@@ -5,7 +6,8 @@ const POLL_MS = SECOND;
 // How long a server that died holds the job that it had claimed.
 const LEASE_MS = 2 * MINUTE;
 const MAX_ATTEMPTS = 60;
-const BATCH = 50;
+const BATCH = 10;
+const MAX_POLLING_PASSES = 4;
 
 const retryDelay = (attempts) => Math.min(HOUR, 5 * SECOND * 2 ** attempts);
 
@@ -24,7 +26,9 @@ export const addJob = (trx, kind, payload, { id = newId(), runAt }) =>
 export function addJobQueue(app) {
   const kinds = new Map();
   let timer;
-  let passes = Promise.resolve();
+  let closing = false;
+  // Passes overlap, so that one that waits on a slow mail server holds up no other job.
+  const passes = new Set();
 
   const postpone = (job, changes) =>
     app.db.updateTable("jobs").set(changes).where("id", "=", job.id);
@@ -58,7 +62,7 @@ export function addJobQueue(app) {
   }
 
   async function drain(names = [...kinds.keys()]) {
-    for (;;) {
+    while (!closing) {
       const due = await app.db
         .selectFrom("jobs")
         .selectAll()
@@ -68,13 +72,25 @@ export function addJobQueue(app) {
         .limit(BATCH)
         .execute();
       if (due.length === 0) return;
-      // Side by side, so that a slow mail server holds up nothing else in the batch.
-      await Promise.all(due.map(run));
+      const outcomes = await Promise.allSettled(due.map(run));
+      const failure = outcomes.find(({ status }) => status === "rejected");
+      if (failure) throw failure.reason;
+      // SQLite answers without ever giving way to the sockets.
+      await nextTurn();
     }
   }
 
-  const reportWaiting = (err) =>
-    app.log.error({ err }, "background jobs are waiting");
+  function startPass(onlyKinds) {
+    const pass = drain(onlyKinds)
+      .catch((err) => app.log.error({ err }, "background jobs are waiting"))
+      .finally(() => passes.delete(pass));
+    passes.add(pass);
+    return pass;
+  }
+
+  async function allPasses() {
+    while (passes.size > 0) await Promise.all(passes);
+  }
 
   const jobs = {
     define(kind, handler) {
@@ -95,23 +111,23 @@ export function addJobQueue(app) {
       addJob(trx, kind, payload, { id, runAt }),
     /** Runs what is due without waiting for the next poll. It never rejects. */
     runDue() {
-      passes = passes.then(() => drain()).catch(reportWaiting);
-      return passes;
+      startPass();
+      return allPasses();
     },
-    /** The same for one kind, without queueing behind the others. */
-    runKind: (kind) => drain([kind]).catch(reportWaiting),
+    /** The same for one kind, without waiting for the others. */
+    runKind: (kind) => startPass([kind]),
   };
   app.decorate("jobs", jobs);
 
   app.addHook("onListen", async () => {
-    timer = setTimeout(
-      () => jobs.runDue().then(() => timer?.refresh()),
-      POLL_MS,
-    );
+    timer = setInterval(() => {
+      if (passes.size < MAX_POLLING_PASSES) startPass();
+    }, POLL_MS);
   });
-  app.addHook("onClose", async () => {
-    clearTimeout(timer);
-    timer = null;
-    await passes;
+  // Before the listener closes, since a running job may still ask for its address.
+  app.addHook("preClose", async () => {
+    closing = true;
+    clearInterval(timer);
+    await allPasses();
   });
 }

@@ -2,6 +2,7 @@ import { isoTime } from "@lost-pet-map/core";
 import { lockAccount } from "../accounts/index.js";
 import { newId } from "../database/index.js";
 import { claimPhotos } from "../media/index.js";
+import { queueNearbyAlerts } from "../notifications/index.js";
 import { spendQuota } from "../plugins/quotas.js";
 import { derivedColumns } from "./content.js";
 import { findPost, toRow } from "./queries.js";
@@ -51,5 +52,6 @@ export async function publish(app, trx, userId, { clientId, ...content }) {
       .execute();
   }
   const post = await findPost(trx, id);
+  await queueNearbyAlerts(app, trx, post);
   return { post, isNew: true };
 }

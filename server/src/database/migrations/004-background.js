@@ -1,6 +1,6 @@
 import { sql } from "kysely";
 import { isPostgres } from "../index.js";
-import { index, initially, primary, required } from "./columns.js";
+import { belongsTo, index, initially, primary, required } from "./columns.js";
 
 export async function up(db) {
   await db.schema
@@ -20,6 +20,19 @@ export async function up(db) {
     .addColumn("expiresAt", "bigint", required)
     .execute();
   await index(db, "quotaUses", ["subject", "quota", "expiresAt"]).execute();
+
+  await db.schema
+    .createTable("nearbyAlerts")
+    .addColumn("userId", "text", belongsTo("users"))
+    // No foreign key: an alert still counts towards the day's five once its post is deleted.
+    .addColumn("postId", "text", required)
+    .addColumn("raisedAt", "bigint", required)
+    .addColumn("pending", "integer", initially(1))
+    .addPrimaryKeyConstraint("nearbyAlerts_key", ["userId", "postId"])
+    .execute();
+  await index(db, "users", ["homeLat", "id", "homeLng", "defaultRadiusKm"])
+    .where(sql.ref("notifyNearby"), "=", 1)
+    .execute();
 
   // Socket.IO's adapter passes broadcasts too large for NOTIFY through this table.
   if (isPostgres(db)) {

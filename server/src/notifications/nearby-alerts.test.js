@@ -1,0 +1,147 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { DAY, distanceKm, travel } from "@lost-pet-map/core";
+import { changePost, goOnline } from "../testing/chat.js";
+import { publishPost } from "../testing/posts.js";
+import { startServer } from "../testing/server.js";
+import { NEIGHBOUR_PAGE } from "./neighbours.js";
+
+const SPOT = { lat: -23.5505, lng: -46.6333 };
+
+async function neighbour(server, km, settings) {
+  const member = await server.signIn("Neighbour");
+  const { lat, lng } = travel(SPOT, km, 70);
+  await member.patch("/users/me", {
+    notifyNearby: true,
+    homeLat: lat,
+    homeLng: lng,
+    ...settings,
+  });
+  return member;
+}
+
+async function publishAndAlert(server, author, place = SPOT) {
+  const post = await publishPost(author, place);
+  await server.app.jobs.runDue();
+  return post;
+}
+
+const alertedPosts = async (member) =>
+  (await member.heard("notification")).map(({ postId }) => postId);
+
+test("a post alerts those whose alert area holds it, but not its author or a blocked pair", async (t) => {
+  const server = await startServer(t);
+  const online = async (km, settings) =>
+    goOnline(await neighbour(server, km, settings));
+  const [author, blocker, blocked] = [
+    await online(0),
+    await online(1),
+    await online(1),
+  ];
+  await blocker.post("/users/me/block", { userId: author.id });
+  await author.post("/users/me/block", { userId: blocked.id });
+  const alerted = [
+    await online(9.99),
+    await online(99, { defaultRadiusKm: 100 }),
+  ];
+  const spared = [
+    author,
+    blocker,
+    blocked,
+    await online(10.01),
+    await online(1, { notifyNearby: false }),
+    await online(1, { homeLat: null, homeLng: null }),
+  ];
+
+  const { id: postId } = await publishAndAlert(server, author);
+  for (const member of alerted) {
+    assert.deepEqual(await member.heard("notification"), [
+      { id: `nearby:${postId}`, kind: "nearby", postId },
+    ]);
+  }
+  for (const member of spared) assert.deepEqual(await alertedPosts(member), []);
+});
+
+test("five in a rolling day, when posts race and when they are deleted", async (t) => {
+  const server = await startServer(t);
+  const author = await server.signIn("Author");
+  const member = await goOnline(await neighbour(server, 1));
+  const first = await publishAndAlert(server, author);
+  await author.delete(`/posts/${first.id}`);
+  server.advance(DAY - 1);
+  await Promise.all(Array.from({ length: 6 }, () => publishPost(author, SPOT)));
+  await server.app.jobs.runDue();
+  assert.equal((await alertedPosts(member)).length, 5);
+
+  server.advance(1);
+  const freed = await publishAndAlert(server, author);
+  await publishAndAlert(server, author);
+  assert.deepEqual((await alertedPosts(member)).slice(5), [freed.id]);
+});
+
+test("alerts wait for someone who is away, through a restart, while their post is on the map", async (t) => {
+  const server = await startServer(t);
+  const [author, scammer] = [await server.signIn(), await server.signIn()];
+  const member = await neighbour(server, 1);
+  const resolved = await publishAndAlert(server, author);
+  const deleted = await publishAndAlert(server, author);
+  await publishAndAlert(server, scammer);
+  const open = await publishPost(author, SPOT);
+  await server.restart();
+  await server.app.jobs.runDue();
+
+  await changePost(server, resolved, { status: "resolved" });
+  await author.delete(`/posts/${deleted.id}`);
+  await member.post("/users/me/block", { userId: scammer.id });
+  server.advance(2 * DAY);
+  const phone = await goOnline(member);
+  // Alerts keep their order, so this one marks the end of those that waited.
+  const fresh = await publishAndAlert(server, author);
+  assert.deepEqual(await alertedPosts(phone), [open.id, fresh.id]);
+
+  const tablet = await goOnline(member);
+  const last = await publishAndAlert(server, author);
+  assert.deepEqual(await alertedPosts(tablet), [last.id]);
+});
+
+test("paging misses nobody: at one address, across 180° and at a pole", async (t) => {
+  const server = await startServer(t);
+  const { db } = server.app;
+  const author = await server.signIn("Author");
+
+  for (const place of [
+    SPOT,
+    { lat: -17, lng: 179.99 },
+    { lat: 89.8, lng: 0 },
+  ]) {
+    const homes = Array.from({ length: 5 * NEIGHBOUR_PAGE }, (_, n) => ({
+      id: `${place.lat}-${n}`,
+      radius: 1 + ((n * 13) % 100),
+      ...travel(place, n % 3 ? (n * 7.3) % 120 : 0.5, n % 3 ? n * 47 : 0),
+    }));
+    const rows = homes.map(({ id, lat, lng, radius }) => ({
+      id,
+      homeLat: lat,
+      homeLng: lng,
+      defaultRadiusKm: radius,
+      notifyNearby: 1,
+      createdAt: 0,
+    }));
+    await db.insertInto("users").values(rows).execute();
+
+    const post = await publishAndAlert(server, author, place);
+    const alerts = await db
+      .selectFrom("nearbyAlerts")
+      .select("userId")
+      .where("postId", "=", post.id)
+      .execute();
+    const expected = homes.filter(
+      (home) => distanceKm(home, place) <= home.radius,
+    );
+    assert.ok(expected.length > 2 * NEIGHBOUR_PAGE);
+    assert.deepEqual(
+      alerts.map(({ userId }) => userId).sort(),
+      expected.map(({ id }) => id).sort(),
+    );
+  }
+});
