@@ -2,6 +2,7 @@ import { DAY, HOUR, MINUTE, SECOND } from "./time.js";
 
 export const RADIUS_KM = { min: 1, max: 100, initial: 10 };
 export const MAX_PINS = 200;
+export const MAX_WATCHED_POSTS = 20;
 export const REPORTS_TO_HIDE = 3;
 export const MAX_PAYLOAD_BYTES = 64 * 1024;
 

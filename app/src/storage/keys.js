@@ -9,6 +9,8 @@ export const DEVICE_KEYS = {
 export const ACCOUNT_KEYS = {
   user: "user",
   outbox: "outbox/",
+  posts: "posts/",
+  ownPostsListed: "own-posts-listed",
 };
 
 export const accountPrefix = (userId) => `account/${userId}/`;

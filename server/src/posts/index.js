@@ -1,5 +1,6 @@
 import { publicPageRoute } from "./page.js";
 import { postRoutes } from "./routes.js";
+import { addPostWatching } from "./watch.js";
 
 export { announceChange } from "./announce.js";
 export { presentPost } from "./present.js";
@@ -16,4 +17,5 @@ export { postsOf } from "./routes.js";
 export function posts(app) {
   postRoutes(app);
   publicPageRoute(app);
+  addPostWatching(app);
 }

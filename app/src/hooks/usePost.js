@@ -1,0 +1,31 @@
+import { useEffect, useMemo } from "react";
+import { useShallow } from "zustand/react/shallow";
+import { useOutbox } from "~/outbox";
+import {
+  postLane,
+  usePosts,
+  watchPost,
+  withPendingChanges,
+} from "~/stores/posts";
+
+/**
+ * `{post, failure}`: the post from the cache, kept current, with the changes that wait in the
+ * outbox. `failure` is the code of a failed read: "not_found" once the post is gone or hidden.
+ * With neither, it is loading. Without an `id` it does nothing.
+ */
+export default function usePost(id) {
+  const known = usePosts(({ posts }) => posts[id]);
+  const failure = usePosts(({ failures }) => failures[id]);
+  const entries = useOutbox(
+    useShallow((outbox) =>
+      outbox.entries.filter(({ lane }) => lane === postLane(id)),
+    ),
+  );
+  useEffect(() => (id ? watchPost(id) : undefined), [id]);
+
+  const post = useMemo(
+    () => known && withPendingChanges(known, entries),
+    [known, entries],
+  );
+  return { post, failure };
+}
