@@ -1,7 +1,7 @@
 import { HOUR } from "@lost-pet-map/core";
 import { downloadRoute } from "./download.js";
 import { DELETE_FILES_JOB, discardExpiredUploads } from "./photos.js";
-import { fileNames, openPhotoStore } from "./store.js";
+import { openPhotoStore, removePhoto } from "./store.js";
 import { uploadRoute } from "./upload.js";
 
 export {
@@ -10,7 +10,7 @@ export {
   discardPhotos,
   discardUploadsOf,
 } from "./photos.js";
-export { fileNames, openPhotoStore } from "./store.js";
+export { fileNames, openPhotoStore, removePhoto } from "./store.js";
 export { photoUrl, thumbnailUrl } from "./urls.js";
 
 export async function media(app) {
@@ -19,9 +19,7 @@ export async function media(app) {
   downloadRoute(app, store);
 
   app.jobs.define(DELETE_FILES_JOB, async ({ ids }) => {
-    for (const id of ids) {
-      await Promise.all(Object.values(fileNames(id)).map(store.remove));
-    }
+    for (const id of ids) await removePhoto(store, id);
   });
   app.jobs.every("expire-uploads", HOUR, () =>
     app.db.transaction().execute((trx) => discardExpiredUploads(app, trx)),

@@ -6,6 +6,9 @@ export const fileNames = (id) => ({
   thumb: `${id}.thumb.jpg`,
 });
 
+export const removePhoto = (store, id) =>
+  Promise.all(Object.values(fileNames(id)).map(store.remove));
+
 /**
  * Where the photos' bytes live: `put(name, bytes)` resolves once they are
  * durable, `get(name)` gives them or null, and `remove(name)` can be repeated.

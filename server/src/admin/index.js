@@ -1,0 +1,58 @@
+import fs from "node:fs";
+import path from "node:path";
+import { openDatabase } from "../database/index.js";
+import { sqliteFile } from "../database/sqlite.js";
+import { readSettings } from "../settings.js";
+import { makeModerator, suspend } from "./accounts.js";
+import { backUp } from "./backup.js";
+
+// `run({db, settings, resolvePath}, ...args)` gives the line to print.
+const COMMANDS = {
+  moderator: {
+    args: ["EMAIL"],
+    help: "Make an existing account a moderator",
+    run: makeModerator,
+  },
+  suspend: {
+    args: ["EMAIL_OR_ID"],
+    help: "End an account's sign-ins for good, and remove its posts",
+    run: suspend,
+  },
+  backup: {
+    args: ["DIR"],
+    help: "Copy the embedded database and the photos into a new folder",
+    run: backUp,
+  },
+};
+
+const USAGE = [
+  "Commands:",
+  ...Object.entries(COMMANDS).map(
+    ([name, { args, help }]) =>
+      `  ${[name, ...args].join(" ").padEnd(22)}${help}`,
+  ),
+].join("\n");
+
+/** Runs one operator's command, beside a running server or without one. */
+export async function runAdminCommand([name, ...args], environment) {
+  if (["help", "--help", "-h"].includes(name)) return USAGE;
+  const command = COMMANDS[name];
+  if (command?.args?.length !== args.length) throw new Error(USAGE);
+
+  const settings = readSettings(environment);
+  // Opening would create an empty database, and a backup of it would seem to succeed.
+  if (!settings.databaseUrl && !fs.existsSync(sqliteFile(settings.dataDir))) {
+    throw new Error(
+      `There is no database in ${settings.dataDir}. Set DATA_DIR or DATABASE_URL as for the server.`,
+    );
+  }
+  // npm runs a script from the package's root, and keeps the caller's folder in INIT_CWD.
+  const resolvePath = (typed) =>
+    path.resolve(environment.INIT_CWD ?? "", typed);
+  const db = await openDatabase(settings, console);
+  try {
+    return await command.run({ db, settings, resolvePath }, ...args);
+  } finally {
+    await db.destroy();
+  }
+}
