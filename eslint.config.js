@@ -34,7 +34,7 @@ const importDirection = APP_LAYERS.slice(1).map((folders, row) => ({
 }));
 
 const FEATURES =
-  "accounts|chat|media|moderation|nearby|notifications|places|posts";
+  "accounts|chat|media|moderation|nearby|notifications|personal-data|places|posts";
 
 export default [
   { ignores: ["app/{dist,android,ios,.expo}/", "data/", "test-results/"] },

@@ -9,6 +9,7 @@ import { moderation } from "./moderation/index.js";
 import { nearby } from "./nearby/index.js";
 import { places } from "./places/index.js";
 import { notifications } from "./notifications/index.js";
+import { personalData } from "./personal-data/index.js";
 import { handleErrors, sendError } from "./plugins/errors.js";
 import { addHttpBasics } from "./plugins/http.js";
 import { loggerOptions } from "./plugins/logging.js";
@@ -33,6 +34,7 @@ const FEATURES = [
 
   chat,
   notifications,
+  personalData,
   serveWebApp,
 ];
 

@@ -1,3 +1,4 @@
+import { chatPartnerIds } from "../chat/index.js";
 import { emitToWatchers } from "../nearby/index.js";
 import { userRoom } from "../realtime/index.js";
 
@@ -7,13 +8,10 @@ import { userRoom } from "../realtime/index.js";
  */
 export async function announceChange(app, post, before = post) {
   try {
-    const userIds = [post.ownerId];
-    await emitToWatchers(
+    const userIds = [post.ownerId, ...(await chatPartnerIds(app.db, post.id))];
+    emitToWatchers(
       app,
-      {
-        points: [post, before].map(({ lat, lng }) => ({ lat, lng })),
-        rooms: userIds.map(userRoom),
-      },
+      { points: [post, before], rooms: userIds.map(userRoom) },
       "post:changed",
       { id: post.id },
     );
