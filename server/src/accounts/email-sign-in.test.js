@@ -1,0 +1,132 @@
+import assert from "node:assert/strict";
+import { once } from "node:events";
+import { test } from "node:test";
+import { DAY, HOUR, MINUTE, QUOTAS } from "@lost-pet-map/core";
+import { simpleParser } from "mailparser";
+import { SMTPServer } from "smtp-server";
+import { assertRefused, race, tally } from "../testing/answers.js";
+import { startServer } from "../testing/server.js";
+
+const EMAIL = "owner@example.com";
+
+async function startMailServer(t) {
+  const mailbox = { received: [], accepting: true };
+  const smtp = new SMTPServer({
+    disabledCommands: ["STARTTLS", "AUTH"],
+    disableReverseLookup: true,
+    onRcptTo: ({ address }, _session, done) =>
+      done(mailbox.accepting ? null : new Error(`no room for ${address}`)),
+    async onData(stream, _session, done) {
+      mailbox.received.push(await simpleParser(stream));
+      done();
+    },
+  });
+  await once(smtp.listen(0, "127.0.0.1"), "listening");
+  t.after(() => new Promise((resolve) => smtp.close(resolve)));
+  return { mailbox, url: `smtp://127.0.0.1:${smtp.server.address().port}` };
+}
+
+async function setUp(t) {
+  const { mailbox, url } = await startMailServer(t);
+  const server = await startServer(t, {
+    AUTH_STAND_IN: "",
+    SMTP_URL: url,
+    MAIL_FROM: "pets@example.org",
+  });
+  const request = (body) =>
+    server.guest.post("/auth/email/request", { email: EMAIL, ...body });
+  const verify = (code, email = EMAIL) =>
+    server.guest.post("/auth/email/verify", { email, code });
+  async function newCode(body) {
+    assert.equal((await request(body)).status, 204);
+    return /\d{6}/.exec(mailbox.received.at(-1).text)[0];
+  }
+  return { server, mailbox, request, verify, newCode };
+}
+
+test("a mailed code signs in its own address, once, however it is typed", async (t) => {
+  const { server, mailbox, verify, newCode } = await setUp(t);
+  const code = await newCode({ email: " Owner@Example.COM ", language: "pt" });
+  const [{ to, from, text }] = mailbox.received;
+  assert.deepEqual([to.text, from.text], [EMAIL, "pets@example.org"]);
+  assert.match(text, /Nunca o compartilhe/);
+
+  await assertRefused(verify(code, "other@example.com"), 401, "wrong_code");
+  const spaced = `${code.slice(0, 3)} ${code.slice(3)}`;
+  const answers = await race(4, () => verify(spaced, EMAIL.toUpperCase()));
+  assert.deepEqual(tally(answers), { 200: 1, 401: 3 });
+  const { user } = answers.find(({ status }) => status === 200).body;
+  assert.deepEqual([user.email, user.language], [EMAIL, "pt"]);
+  assert.equal((await verify(await newCode())).body.user.id, user.id);
+  assert.ok(!server.printed.join("").includes(EMAIL));
+});
+
+test("a code ends after ten minutes, or when a new one is sent", async (t) => {
+  const { server, verify, newCode } = await setUp(t);
+  const replaced = await newCode();
+  const code = await newCode();
+  if (replaced !== code)
+    await assertRefused(verify(replaced), 401, "wrong_code");
+  server.advance(10 * MINUTE - 1);
+  assert.equal((await verify(code)).status, 200);
+
+  const expired = await newCode();
+  server.advance(10 * MINUTE);
+  await assertRefused(verify(expired), 401, "wrong_code");
+});
+
+test("a code allows five tries, also when they race", async (t) => {
+  const { verify, newCode } = await setUp(t);
+  for (const [wrongTries, status] of [
+    [4, 200],
+    [5, 401],
+  ]) {
+    const code = await newCode();
+    await race(wrongTries, () => verify("000000"));
+    assert.equal((await verify(code)).status, status);
+  }
+});
+
+test("an address gets five codes an hour and ten a day", async (t) => {
+  const { server, mailbox, request } = await setUp(t);
+  for (let hour = 0; hour < 2; hour++) {
+    assert.deepEqual(tally(await race(7, () => request())), { 204: 5, 429: 2 });
+    server.advance(HOUR);
+  }
+  const { headers } = await assertRefused(request(), 429, "rate_limited");
+  assert.equal(headers.get("retry-after"), String(22 * 3600));
+  assert.equal(mailbox.received.length, 10);
+  assert.equal((await request({ email: "other@example.com" })).status, 204);
+  server.advance(DAY - 2 * HOUR);
+  assert.equal((await request()).status, 204);
+});
+
+test("a network address is limited too, whatever it claims to forward", async (t) => {
+  const { server, verify } = await setUp(t);
+  const use = {
+    subject: server.app.signIns.fingerprint("127.0.0.1"),
+    quota: "signInsPerNetwork",
+    expiresAt: server.now() + HOUR,
+  };
+  await server.app.db
+    .insertInto("quotaUses")
+    .values(Array(QUOTAS.signInsPerNetwork.max - 1).fill(use))
+    .execute();
+  await assertRefused(verify("123456"), 401, "wrong_code");
+  const { statusCode } = await server.app.inject({
+    method: "POST",
+    url: "/auth/email/request",
+    headers: { "x-forwarded-for": "203.0.113.7" },
+    body: { email: EMAIL },
+  });
+  assert.equal(statusCode, 429);
+});
+
+test("a mail server that refuses gives a 503, and sign-in works once it is back", async (t) => {
+  const { server, mailbox, request, verify, newCode } = await setUp(t);
+  mailbox.accepting = false;
+  await assertRefused(request(), 503, "mail_unavailable");
+  mailbox.accepting = true;
+  assert.ok(!server.printed.join("").includes(EMAIL));
+  assert.equal((await verify(await newCode())).status, 200);
+});

@@ -1,0 +1,58 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { hidePost, rule, signInModerator } from "../testing/moderation.js";
+import { publishPost } from "../testing/posts.js";
+import { connectSocket, startServer } from "../testing/server.js";
+
+const SAO_PAULO = { lat: -23.5505, lng: -46.6333 };
+const RECIFE = { lat: -8.0539, lng: -34.8811 };
+const LISBON = { lat: 38.72, lng: -9.14 };
+
+/** Gives a function that tells how many changes the member heard of since it was last called. */
+async function listen(member, area) {
+  const socket = await connectSocket(member);
+  const heard = [];
+  socket.on("post:changed", (change) => heard.push(change));
+  // An acknowledgement comes behind all that the server sent before it.
+  const watch = () => socket.emitWithAck("area:watch", area);
+  await watch();
+  return () => watch().then(() => heard.splice(0).length);
+}
+
+test("each change reaches the owner, chat partners and whoever watches where the post is or was, once", async (t) => {
+  const server = await startServer(t);
+  const owner = await server.signIn();
+  const partner = await server.signIn();
+  const moderator = await signInModerator(server);
+  const listeners = {
+    owner: await listen(owner, SAO_PAULO),
+    partner: await listen(partner, LISBON),
+    saoPaulo: await listen(await server.signIn(), SAO_PAULO),
+    recife: await listen(await server.signIn(), RECIFE),
+  };
+  async function assertHeardBy(...names) {
+    for (const [name, count] of Object.entries(listeners))
+      assert.equal(await count(), names.includes(name) ? 1 : 0, name);
+  }
+
+  const post = await publishPost(owner, SAO_PAULO);
+  const url = `/posts/${post.id}`;
+  await assertHeardBy("owner", "saoPaulo");
+  await partner.post("/conversations", { postId: post.id });
+  await owner.patch(url, RECIFE);
+  await assertHeardBy("owner", "partner", "saoPaulo", "recife");
+  await owner.patch(url, RECIFE);
+  await assertHeardBy();
+
+  for (const change of [
+    () => owner.post(`${url}/status`, { status: "found" }),
+    () => hidePost(server, post),
+    () => rule(moderator, "restore", post),
+    () => hidePost(server, post),
+    () => rule(moderator, "remove", post),
+    () => owner.delete(url),
+  ]) {
+    await change();
+    await assertHeardBy("owner", "partner", "recife");
+  }
+});

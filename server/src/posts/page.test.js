@@ -1,0 +1,79 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { hidePost } from "../testing/moderation.js";
+import { publishPost } from "../testing/posts.js";
+import { startServer } from "../testing/server.js";
+import { textsFor } from "./page-texts.js";
+
+async function setUp(t, overrides) {
+  const server = await startServer(t, { PUBLIC_URL: "https://pets.example" });
+  const owner = await server.signIn("Secret Name");
+  const post = await publishPost(owner, overrides);
+  async function open(language = "en", id = post.id) {
+    const response = await fetch(`${server.origin}/p/${id}`, {
+      headers: { "accept-language": language },
+    });
+    assert.match(response.headers.get("content-type"), /^text\/html/);
+    return { status: response.status, page: await response.text() };
+  }
+  return { server, owner, post, open };
+}
+
+test("the page previews with its photo, links to the app, and shows no name or position", async (t) => {
+  const { post, open } = await setUp(t);
+  const { page } = await open();
+  for (const part of [
+    `<meta property="og:image" content="https://pets.example${post.photoUrls[0]}">`,
+    `<meta property="og:title" content="Lost: Dog · ${post.areaName}">`,
+    '<meta name="robots" content="noindex">',
+    `href="lostpetmap://posts/${post.id}"`,
+    `href="/app/posts/${post.id}"`,
+    "5 January 2024",
+  ])
+    assert.ok(page.includes(part), part);
+  for (const secret of ["Secret Name", "23.55", "46.63", post.ownerId])
+    assert.ok(!page.includes(secret), secret);
+  assert.match((await open("pt-BR")).page, /Perdido.*5 de janeiro de 2024/s);
+});
+
+test("what the owner wrote stays text", async (t) => {
+  const text = `"><script>alert('$&')</script>`;
+  const { open } = await setUp(t, {
+    description: text,
+    breed: text,
+    color: text,
+    traits: [text],
+  });
+  const { page } = await open();
+  assert.ok(!page.includes("<script"));
+  assert.equal(
+    page.split("&quot;&gt;&lt;script&gt;alert(&#39;$&amp;").length,
+    6,
+  );
+});
+
+test("a resolved post says so, and a hidden, deleted or unknown one shows nothing", async (t) => {
+  const { server, owner, post, open } = await setUp(t);
+  await owner.post(`/posts/${post.id}/status`, { status: "resolved" });
+  assert.match((await open()).page, /<title>Resolved: /);
+
+  const unknown = await open("en", "unknown");
+  assert.equal(unknown.status, 404);
+  assert.deepEqual(await open("en", "a%00b"), unknown);
+  await hidePost(server, post);
+  assert.deepEqual(await open(), unknown);
+  await owner.delete(`/posts/${post.id}`);
+  assert.deepEqual(await open(), unknown);
+});
+
+test("the language is the reader's favourite of the two", () => {
+  for (const [header, locale] of [
+    [undefined, "en-GB"],
+    ["*", "en-GB"],
+    ["PT-pt", "pt-BR"],
+    ["fr, pt;q=0.8, en;q=0.5", "pt-BR"],
+    ["pt;q=0.3, en-US", "en-GB"],
+    ["pt;q=0", "en-GB"],
+  ])
+    assert.equal(textsFor(header).locale, locale, header);
+});

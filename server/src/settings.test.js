@@ -1,0 +1,42 @@
+import assert from "node:assert/strict";
+import { test } from "node:test";
+import { readSettings } from "./settings.js";
+
+const PRODUCTION = {
+  NODE_ENV: "production",
+  PUBLIC_URL: "https://pets.example/",
+  SMTP_URL: "smtps://mail.example",
+  MAIL_FROM: "pets@example.org",
+};
+
+test("by default the server is local, with no stand-in and no trusted proxy", () => {
+  const { host, port, authStandIn, trustProxy } = readSettings({ PORT: "" });
+  assert.deepEqual(
+    [host, port, authStandIn, trustProxy],
+    ["127.0.0.1", 4000, false, 0],
+  );
+  assert.equal(readSettings(PRODUCTION).publicUrl, "https://pets.example");
+});
+
+test("a wrong setting is named, and its value is not repeated", () => {
+  for (const [name, environment] of [
+    ["PORT", { PORT: "eighty" }],
+    ["TRUST_PROXY", { TRUST_PROXY: "yes" }],
+    ["DATABASE_URL", { DATABASE_URL: "mysql://user:hunter2@db/pets" }],
+    ["S3_URL", { S3_URL: "https://key:hunter2@store" }],
+    ["PUBLIC_URL", { PUBLIC_URL: "pets.example" }],
+    ["AUTH_STAND_IN", { AUTH_STAND_IN: "true" }],
+    ["AUTH_STAND_IN", { AUTH_STAND_IN: "1", HOST: "0.0.0.0" }],
+    ["AUTH_STAND_IN", { AUTH_STAND_IN: "1", HOST: "127.0.0.1.example" }],
+    ["AUTH_STAND_IN", { ...PRODUCTION, AUTH_STAND_IN: "1" }],
+    ["SMTP_URL", { ...PRODUCTION, SMTP_URL: "" }],
+    ["MAIL_FROM", { ...PRODUCTION, MAIL_FROM: "" }],
+    ["PUBLIC_URL", { ...PRODUCTION, PUBLIC_URL: "" }],
+  ]) {
+    assert.throws(
+      () => readSettings(environment),
+      ({ message }) => message.includes(name) && !message.includes("hunter2"),
+      JSON.stringify(environment),
+    );
+  }
+});
