@@ -9,6 +9,11 @@ export const DEVICE_KEYS = {
 export const ACCOUNT_KEYS = {
   user: "user",
   outbox: "outbox/",
+  blocks: "blocks",
+  conversations: "conversations/",
+  histories: "histories/",
+  keptHistories: "kept-histories",
+  unsentTexts: "unsent-texts",
   posts: "posts/",
   ownPostsListed: "own-posts-listed",
 };

@@ -1,0 +1,54 @@
+import * as Notifications from "expo-notifications";
+import i18n from "~/i18n";
+import { permissionState } from "~/permissions";
+
+const KINDS = ["message", "nearby"];
+
+// Without a handler, nothing shows while the app is in front.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
+
+/** Android needs its channels before it asks for permission. On iOS this does nothing. */
+export const prepare = () =>
+  Promise.all(
+    KINDS.map((kind) =>
+      Notifications.setNotificationChannelAsync(kind, {
+        name: i18n.t(`chat.notify.channels.${kind}`),
+        importance: Notifications.AndroidImportance.HIGH,
+      }),
+    ),
+  );
+
+export const readPermission = async () =>
+  permissionState(await Notifications.getPermissionsAsync());
+
+export const askPermission = async () =>
+  permissionState(await Notifications.requestPermissionsAsync());
+
+export const show = ({ tag, title, body, data }) =>
+  Notifications.scheduleNotificationAsync({
+    identifier: tag,
+    content: { title, body, data, sound: true },
+    trigger: { channelId: data.kind },
+  });
+
+export const dismiss = (tag) => Notifications.dismissNotificationAsync(tag);
+export const dismissAll = () => Notifications.dismissAllNotificationsAsync();
+
+export function onTap(listener) {
+  function take(response) {
+    Notifications.clearLastNotificationResponse();
+    listener(response.notification.request.content.data);
+  }
+  // The tap that started the app came before anything could listen.
+  const launch = Notifications.getLastNotificationResponse();
+  if (launch) take(launch);
+  const taps = Notifications.addNotificationResponseReceivedListener(take);
+  return () => taps.remove();
+}

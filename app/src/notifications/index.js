@@ -1,0 +1,6 @@
+export {
+  askNotificationPermission,
+  readNotificationPermission,
+  useNotificationPermission,
+} from "./permission";
+export { default as PushService } from "./PushService";
