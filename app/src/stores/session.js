@@ -1,10 +1,11 @@
 import { DAY, SECOND, SIGN_IN } from "@lost-pet-map/core";
 import { jwtDecode } from "jwt-decode";
 import { create } from "zustand";
+import { shallow } from "zustand/shallow";
 import { api } from "~/network/api";
 import { currentToken, holdToken, tokenRefused } from "~/network/credentials";
 import { catchUp, resync } from "~/network/socket";
-import { flushOutbox } from "~/outbox";
+import { flushOutbox, useOutbox } from "~/outbox";
 import {
   bindToAccount,
   closeAccount,
@@ -18,14 +19,35 @@ import { readToken, removeToken, writeToken } from "~/storage/token";
 /** `phase` is "starting", "signedOut" or "signedIn". `expired` says why Welcome shows. */
 export const useSession = create(() => ({ phase: "starting", expired: false }));
 
-/** The signed-in user as the server last gave it; null once the session ends. */
-export const useUser = create(() => ({ user: null }));
-const saveUser = bindToAccount(useUser, {
+/** The kind of outbox entry whose `payload.changes` are fields of the user. */
+export const PROFILE_WRITE = "profile";
+
+const useConfirmedUser = create(() => ({ user: null }));
+const saveUser = bindToAccount(useConfirmedUser, {
   key: ACCOUNT_KEYS.user,
   fields: ["user"],
 });
 
-export const setUser = (user) => useUser.setState({ user });
+/** The signed-in user, with the changes that still wait to be sent. Null once the session ends. */
+export const useUser = create(() => ({ user: null }));
+
+function showUser() {
+  const confirmed = useConfirmedUser.getState().user;
+  const pending = useOutbox
+    .getState()
+    .entries.filter(({ kind, refusal }) => kind === PROFILE_WRITE && !refusal)
+    .map(({ payload }) => payload.changes);
+  const user = confirmed && Object.assign({}, confirmed, ...pending);
+  if (!shallow(user, useUser.getState().user)) useUser.setState({ user });
+}
+useConfirmedUser.subscribe(showUser);
+useOutbox.subscribe(showUser);
+
+/** Takes the user, or some of their fields, as the server gave them. */
+export function setUser(fields) {
+  useConfirmedUser.setState(({ user }) => ({ user: { ...user, ...fields } }));
+  return saveUser();
+}
 
 async function keepToken(token) {
   holdToken(token);
@@ -51,7 +73,7 @@ export async function restoreSession() {
     const { sub } = jwtDecode(token);
     holdToken(token);
     await openAccount(sub);
-    if (!useUser.getState().user) setUser(await api.get("/users/me"));
+    if (!useUser.getState().user) await setUser(await api.get("/users/me"));
     goLive();
   } catch {
     // No token, a damaged one, or a secure store that throws after a reinstall.
@@ -63,16 +85,14 @@ export async function restoreSession() {
 export async function beginSession({ token, user }) {
   await keepToken(token);
   await openAccount(user.id);
-  setUser(user);
-  await saveUser();
+  await setUser(user);
   goLive();
 }
 
 /** Leaves the account and clears the device of all its data. */
 export async function forgetSession(userId = openAccountId()) {
   leave({ expired: false });
-  await eraseAccount(userId);
-  await removeToken();
+  await Promise.all([removeToken(), eraseAccount(userId)]);
 }
 
 export async function signOut() {
@@ -82,20 +102,43 @@ export async function signOut() {
   await forgetSession(userId);
 }
 
+// The account whose deletion got no answer. If its token is then refused, it went through.
+let perhapsDeletedId = null;
+
+export async function deleteAccount() {
+  const userId = openAccountId();
+  try {
+    await api.delete("/users/me");
+  } catch (error) {
+    // "cancelled": the server ended the session before its answer arrived.
+    if (error.code !== "cancelled") {
+      if (error.isPassing) perhapsDeletedId = userId;
+      throw error;
+    }
+  }
+  await forgetSession(userId);
+}
+
 async function refreshSession() {
   const renewAt =
     jwtDecode(currentToken()).exp * SECOND - SIGN_IN.tokenLifetimeMs + DAY;
-  if (Date.now() < renewAt) return setUser(await api.get("/users/me"));
-  const { token, user } = await api.post("/auth/refresh");
-  setUser(user);
-  await keepToken(token);
+  const before = useConfirmedUser.getState().user;
+  const { token, user } =
+    Date.now() < renewAt
+      ? { user: await api.get("/users/me") }
+      : await api.post("/auth/refresh");
+  // A change that was confirmed meanwhile may be newer than this answer.
+  if (useConfirmedUser.getState().user === before) await setUser(user);
+  if (token && openAccountId() === user.id) await keepToken(token);
 }
 
 // A failure changes nothing: the next reconnect asks again.
 resync.on(() => refreshSession().catch(() => {}));
 
-// Drafts and queued writes stay on disk for the same account's next sign-in.
 tokenRefused.on(() => {
+  if (perhapsDeletedId && perhapsDeletedId === openAccountId())
+    return forgetSession().catch(() => {});
+  // Drafts and queued writes stay on disk for the same account's next sign-in.
   leave({ expired: true });
   removeToken().catch(() => {});
 });
