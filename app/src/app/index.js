@@ -6,9 +6,13 @@ import { restoreLanguage } from "~/i18n";
 import Navigation from "~/navigation";
 import { watchDevice } from "~/network/watchDevice";
 import Welcome from "~/scenes/Welcome";
+import { startCrashReports } from "~/sentry";
 import { restoreSession, useSession, useUser } from "~/stores/session";
 import { FONT_FILES } from "~/theme";
+import CrashGuard from "./CrashGuard";
 import Providers from "./Providers";
+
+startCrashReports();
 
 function Root() {
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
@@ -28,7 +32,9 @@ export default function App() {
   return (
     <Providers>
       <StatusBar style="light" />
-      <Root />
+      <CrashGuard>
+        <Root />
+      </CrashGuard>
     </Providers>
   );
 }

@@ -6,6 +6,7 @@ import { resync } from "~/network/socket";
 export const useServerConfig = create(() => ({
   publicUrl: SERVER_URL,
   googleSignIn: false,
+  googleClientId: null,
   signInStandIn: false,
 }));
 

@@ -2,7 +2,7 @@ import compress from "@fastify/compress";
 import cors from "@fastify/cors";
 import helmet from "@fastify/helmet";
 
-// The web map's base layer when it has a key, and crash reports when they have a DSN.
+// Google's sign-in, the web map's base layer when it has a key, and crash reports when they have a DSN.
 const GOOGLE = [
   "https://*.googleapis.com",
   "https://*.gstatic.com",
@@ -21,10 +21,13 @@ export async function addHttpBasics(app) {
         scriptSrc: ["'self'", "'unsafe-eval'", ...GOOGLE],
         imgSrc: ["'self'", "data:", "blob:", ...GOOGLE],
         connectSrc: ["'self'", "data:", "blob:", SENTRY, ...GOOGLE],
+        frameSrc: ["https://accounts.google.com/gsi/"],
         // A phone on the same network reaches a development server over plain HTTP.
         upgradeInsecureRequests: null,
       },
     },
+    // Google's sign-in window hands its token to the page that opened it.
+    crossOriginOpenerPolicy: { policy: "same-origin-allow-popups" },
     crossOriginResourcePolicy: { policy: "cross-origin" },
     referrerPolicy: { policy: "strict-origin" },
   });

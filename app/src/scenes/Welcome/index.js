@@ -3,12 +3,14 @@ import { useTranslation } from "react-i18next";
 import Card from "~/components/Card";
 import Notice from "~/components/Notice";
 import Page from "~/components/Page";
+import { useConnection } from "~/network/connection";
 import { loadServerConfig } from "~/stores/serverConfig";
 import { useSession } from "~/stores/session";
 import { themedStyles } from "~/theme";
 import Banner from "./Banner";
 import CodeStep from "./CodeStep";
 import EmailStep from "./EmailStep";
+import GoogleSignIn from "./GoogleSignIn";
 import NameStep from "./NameStep";
 
 export default function Welcome() {
@@ -17,19 +19,24 @@ export default function Welcome() {
   const { phase, expired } = useSession();
   const [{ email, codeSent }, setProgress] = useState({ email: "" });
 
+  const online = useConnection((connection) => connection.online);
+
   useEffect(() => {
-    loadServerConfig();
-  }, []);
+    if (online) loadServerConfig();
+  }, [online]);
 
   function step() {
     if (phase === "signedIn") return <NameStep />;
     if (codeSent)
       return <CodeStep email={email} onBack={() => setProgress({ email })} />;
     return (
-      <EmailStep
-        email={email}
-        onSent={(sentTo) => setProgress({ email: sentTo, codeSent: true })}
-      />
+      <>
+        <EmailStep
+          email={email}
+          onSent={(sentTo) => setProgress({ email: sentTo, codeSent: true })}
+        />
+        <GoogleSignIn />
+      </>
     );
   }
 
@@ -46,5 +53,5 @@ export default function Welcome() {
 
 const useStyles = themedStyles(() => ({
   page: { padding: 0, gap: 0 },
-  card: { marginHorizontal: 16, marginTop: -28, gap: 14 },
+  card: { margin: 16, marginTop: -28, gap: 14 },
 }));

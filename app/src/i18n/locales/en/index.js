@@ -10,7 +10,7 @@ import welcome from "./welcome";
 
 // chat
 
-// profile
+import profile from "./profile";
 
 export default {
   ...WORDS.en,
@@ -25,5 +25,5 @@ export default {
 
   // chat
 
-  // profile
+  profile,
 };

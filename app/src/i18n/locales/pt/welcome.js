@@ -6,6 +6,10 @@ export default {
   emailHint: "Enviamos um código. Não precisa de senha.",
   emailInvalid: "Digite um e-mail, como nome@exemplo.com.",
   sendCode: "Receber um código",
+  or: "ou",
+  google: "Entrar com o Google",
+  googleFailed:
+    "Não foi possível entrar com o Google. Tente de novo ou use o seu e-mail.",
   codeTitle: "Veja o seu e-mail",
   codeSent:
     "Enviamos um código de seis dígitos para {{email}}. Ele vale por dez minutos.",

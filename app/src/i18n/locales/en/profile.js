@@ -1,0 +1,85 @@
+export default {
+  myPosts: "My posts",
+  editName: "Edit name",
+  changePhoto: "Change photo",
+  removePhoto: "Remove photo",
+  waiting: "Saved on this device. It is sent when the connection returns.",
+  refused: "A change was not saved",
+  distance: {
+    title: "Default distance",
+    hint: "The map starts at this distance, and nearby alerts reach this far.",
+  },
+  notifications: {
+    title: "Notifications",
+    messages: "New message",
+    messagesHint: "One left unread for five minutes also brings an e-mail.",
+    nearby: "New post near me",
+    nearbyHint: "Up to {{max}} a day, around your alert area.",
+    disabled: "Disabled in system",
+    allow: "Allow notifications",
+    openSettings: "Open system settings",
+    closedApp:
+      "Notifications arrive only while the app is running. They cannot wake a closed app.",
+  },
+  alertArea: {
+    title: "Alert area",
+    notSet: "Not set",
+    hint: "You hear of new posts within {{distance}} of this point. Only you can see it, and it does not follow you.",
+    save: "Save alert area",
+    saveAndTurnOn: "Save and turn on alerts",
+    remove: "Remove and turn off alerts",
+  },
+  language: "Language",
+  blocked: {
+    title: "Blocked users",
+    empty:
+      "You have blocked nobody. To block someone, open your chat with them.",
+    unblock: "Unblock",
+    unblockName: "Unblock {{name}}",
+    unblocked: "{{name}} is unblocked.",
+  },
+  account: {
+    title: "Account",
+    download: "Download my data",
+    unsentTitle: "Sign out and lose what is unsent?",
+    unsentText:
+      "A draft, a message or a change has not reached the server yet. Signing out deletes it from this device.",
+    signOutAnyway: "Sign out anyway",
+    delete: "Delete my account",
+    deleteTitle: "Delete your account?",
+    deleteText:
+      "Your posts, photos, reports and profile are deleted at once. Your messages stay in other people's chats, from “Deleted user”. This cannot be undone.",
+    deleteConfirm: "Delete for good",
+    deleted: "Your account is deleted.",
+  },
+  credits:
+    "Place names from GeoNames (geonames.org), under CC BY 4.0. Coastlines and borders from Natural Earth.",
+  moderation: {
+    title: "Moderation queue",
+    empty: "No posts are waiting for review.",
+    postedBy: "{{name}} · {{area}}",
+    open: "Open the post by {{name}}",
+    reasons: {
+      scam: "Scam",
+      suspicious: "Suspicious",
+      inappropriate: "Inappropriate",
+      other: "Other",
+    },
+    restore: {
+      action: "Restore",
+      title: "Restore this post?",
+      text: "Everyone can see it again, and its reports are cleared.",
+      done: "The post is restored.",
+    },
+    remove: {
+      action: "Remove",
+      title: "Remove this post?",
+      text: "It stays off the map and its chats become read-only. This cannot be undone.",
+      done: "The post is removed.",
+    },
+  },
+  crash: {
+    text: "Something went wrong. Your drafts and unsent messages are kept.",
+    restart: "Restart the app",
+  },
+};

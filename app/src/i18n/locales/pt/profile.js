@@ -1,0 +1,85 @@
+export default {
+  myPosts: "Minhas publicações",
+  editName: "Editar nome",
+  changePhoto: "Trocar foto",
+  removePhoto: "Remover foto",
+  waiting: "Salvo neste aparelho. Será enviado quando a conexão voltar.",
+  refused: "Uma alteração não foi salva",
+  distance: {
+    title: "Distância padrão",
+    hint: "O mapa começa nesta distância, e os avisos de pets próximos vão até ela.",
+  },
+  notifications: {
+    title: "Notificações",
+    messages: "Nova mensagem",
+    messagesHint: "Se ficar cinco minutos sem leitura, chega também um e-mail.",
+    nearby: "Nova publicação perto de mim",
+    nearbyHint: "Até {{max}} por dia, em volta da sua área de alerta.",
+    disabled: "Desativado no sistema",
+    allow: "Permitir notificações",
+    openSettings: "Abrir ajustes do sistema",
+    closedApp:
+      "As notificações só chegam com o app em execução. Elas não acordam um app fechado.",
+  },
+  alertArea: {
+    title: "Área de alerta",
+    notSet: "Não definida",
+    hint: "Você recebe avisos de publicações a até {{distance}} deste ponto. Só você o vê, e ele não acompanha você.",
+    save: "Salvar área de alerta",
+    saveAndTurnOn: "Salvar e ativar avisos",
+    remove: "Remover e desativar avisos",
+  },
+  language: "Idioma",
+  blocked: {
+    title: "Usuários bloqueados",
+    empty:
+      "Você não bloqueou ninguém. Para bloquear alguém, abra a conversa com a pessoa.",
+    unblock: "Desbloquear",
+    unblockName: "Desbloquear {{name}}",
+    unblocked: "Você desbloqueou {{name}}.",
+  },
+  account: {
+    title: "Conta",
+    download: "Baixar meus dados",
+    unsentTitle: "Sair e perder o que não foi enviado?",
+    unsentText:
+      "Um rascunho, uma mensagem ou uma alteração ainda não chegou ao servidor. Ao sair, isso é apagado deste aparelho.",
+    signOutAnyway: "Sair mesmo assim",
+    delete: "Excluir minha conta",
+    deleteTitle: "Excluir a sua conta?",
+    deleteText:
+      "Suas publicações, fotos, denúncias e seu perfil são excluídos na hora. Suas mensagens ficam nas conversas das outras pessoas, como “Usuário excluído”. Não dá para desfazer.",
+    deleteConfirm: "Excluir de vez",
+    deleted: "Sua conta foi excluída.",
+  },
+  credits:
+    "Nomes de lugares do GeoNames (geonames.org), sob a licença CC BY 4.0. Litorais e fronteiras do Natural Earth.",
+  moderation: {
+    title: "Fila de moderação",
+    empty: "Nenhuma publicação aguarda revisão.",
+    postedBy: "{{name}} · {{area}}",
+    open: "Abrir a publicação de {{name}}",
+    reasons: {
+      scam: "Golpe",
+      suspicious: "Suspeito",
+      inappropriate: "Impróprio",
+      other: "Outro",
+    },
+    restore: {
+      action: "Restaurar",
+      title: "Restaurar esta publicação?",
+      text: "Todos voltam a vê-la, e as denúncias são apagadas.",
+      done: "Publicação restaurada.",
+    },
+    remove: {
+      action: "Remover",
+      title: "Remover esta publicação?",
+      text: "Ela fica fora do mapa, e as conversas ficam só para leitura. Não dá para desfazer.",
+      done: "Publicação removida.",
+    },
+  },
+  crash: {
+    text: "Algo deu errado. Seus rascunhos e mensagens não enviadas estão guardados.",
+    restart: "Reiniciar o app",
+  },
+};
