@@ -12,7 +12,7 @@ import {
   storeEntry,
 } from "./entries";
 
-export { useOutbox } from "./entries";
+export { findEntry, useOutbox } from "./entries";
 
 const MAX_BACKOFF_MS = 30 * SECOND;
 

@@ -9,6 +9,7 @@ export const DEVICE_KEYS = {
 export const ACCOUNT_KEYS = {
   user: "user",
   outbox: "outbox/",
+  drafts: "drafts/",
   blocks: "blocks",
   conversations: "conversations/",
   histories: "histories/",

@@ -21,6 +21,16 @@ export default {
   not_jpeg: "The photo is not a JPEG.",
   heic_photo: "The photo is in HEIC format. Save it as JPEG and add it again.",
   damaged_photo: "The photo's file is damaged. Choose another.",
+  unreadable_photo:
+    "That file could not be read as a photo. Choose a JPEG or a PNG.",
+  too_many_photos: "Not all of those photos fit, so only the first were added.",
+  photo_missing:
+    "A photo is no longer on this phone. Remove it and add it again.",
+  storage_full: "There is no room to keep the photo. Free some space.",
+  camera_denied: "The camera was not allowed. Try again, or use the gallery.",
+  camera_blocked:
+    "The camera is off for this app in the system's settings. The gallery still works.",
+  camera_unavailable: "The camera did not open. The gallery still works.",
   not_owner: "Only the post's owner can do this.",
   not_moderator: "Only a moderator can do this.",
   own_post: "You cannot do this on your own post.",

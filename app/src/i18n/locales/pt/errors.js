@@ -23,6 +23,17 @@ export default {
   heic_photo:
     "A foto está no formato HEIC. Salve-a como JPEG e adicione de novo.",
   damaged_photo: "O arquivo da foto está danificado. Escolha outra.",
+  unreadable_photo:
+    "Não foi possível ler o arquivo como foto. Escolha um JPEG ou PNG.",
+  too_many_photos:
+    "Nem todas as fotos couberam, então só as primeiras entraram.",
+  photo_missing:
+    "Uma foto não está mais neste celular. Remova-a e adicione de novo.",
+  storage_full: "Não há espaço para guardar a foto. Libere espaço.",
+  camera_denied: "A câmera não foi permitida. Tente de novo ou use a galeria.",
+  camera_blocked:
+    "A câmera está desativada para este app nos ajustes do sistema. A galeria continua funcionando.",
+  camera_unavailable: "A câmera não abriu. A galeria continua funcionando.",
   not_owner: "Só quem publicou pode fazer isto.",
   not_moderator: "Só a moderação pode fazer isto.",
   own_post: "Você não pode fazer isto na sua própria publicação.",

@@ -4,7 +4,7 @@ import errors from "./errors";
 import welcome from "./welcome";
 // map
 
-// form
+import form from "./form";
 
 // post
 
@@ -19,7 +19,7 @@ export default {
   welcome,
   // map
 
-  // form
+  form,
 
   // post
 

@@ -1,0 +1,99 @@
+import { MINUTE } from "@lost-pet-map/core";
+import * as ImagePicker from "expo-image-picker";
+import { randomId } from "~/lib/randomId";
+import { api } from "~/network/api";
+import { permissionState } from "~/permissions";
+import { followAccount, openAccountId } from "~/storage/account";
+import { filePart, keepFile, removeFolder } from "./files";
+import PhotoError from "./PhotoError";
+import { resizeToJpeg } from "./resize";
+
+export { fileUri as localPhotoUri, removeFile as discardPhoto } from "./files";
+
+const QUALITY = 0.8;
+// A photo of 400 kB takes this long at 18 kbit/s.
+const UPLOAD_TIMEOUT_MS = 3 * MINUTE;
+
+followAccount({ erase: removeFolder });
+
+const failWith = (code) => (cause) => {
+  throw cause instanceof PhotoError ? cause : new PhotoError(code, cause);
+};
+
+async function launchCamera() {
+  const state = permissionState(
+    await ImagePicker.requestCameraPermissionsAsync(),
+  );
+  if (state !== "granted")
+    throw new PhotoError(
+      state === "blocked" ? "camera_blocked" : "camera_denied",
+    );
+  return ImagePicker.launchCameraAsync({ mediaTypes: ["images"] });
+}
+
+// The system's picker runs outside the app, and needs no permission.
+const launchGallery = (limit) =>
+  ImagePicker.launchImageLibraryAsync({
+    mediaTypes: ["images"],
+    allowsMultipleSelection: limit > 1,
+    selectionLimit: limit,
+    orderedSelection: true,
+  });
+
+async function keepAssets(result, folder, { limit = 1, onSkipped }) {
+  const assets = result?.assets ?? [];
+  const refs = [];
+  let problem = assets.length > limit && new PhotoError("too_many_photos");
+  // One at a time: five decoded camera files do not fit in a small phone's memory.
+  for (const asset of assets.slice(0, limit)) {
+    try {
+      const ref = `${folder}/${randomId()}.jpg`;
+      const uri = await resizeToJpeg(asset, QUALITY).catch(
+        failWith("unreadable_photo"),
+      );
+      await keepFile(ref, uri).catch(failWith("storage_full"));
+      refs.push(ref);
+    } catch (error) {
+      problem = error;
+    }
+  }
+  if (problem && refs.length === 0) throw problem;
+  if (problem) onSkipped?.(problem);
+  return refs;
+}
+
+/**
+ * Gives up to `limit` resized JPEGs from the "camera" or the "gallery", as refs that stay good
+ * until they are discarded or the account leaves the device; none if the user backs out.
+ * Throws a PhotoError if no photo could be used, and tells `onSkipped` if only some could.
+ */
+export async function pickPhotos(source, { limit = 1, onSkipped } = {}) {
+  const folder = openAccountId();
+  const result = await (source === "camera"
+    ? launchCamera().catch(failWith("camera_unavailable"))
+    : launchGallery(limit).catch(failWith("unreadable_photo")));
+  return keepAssets(result, folder, { limit, onSkipped });
+}
+
+/** What was picked while Android had killed the app to make room for the camera. */
+export const recoverPickedPhotos = async (options) =>
+  keepAssets(
+    await ImagePicker.getPendingResultAsync(),
+    openAccountId(),
+    options,
+  );
+
+/** Gives the photo's url on the server. `onProgress` hears a share from 0 to 1. */
+export async function uploadPhoto(ref, { onProgress } = {}) {
+  const part = await filePart(ref);
+  if (!part) throw new PhotoError("photo_missing");
+  const body = new FormData();
+  body.append("file", part);
+  const { url } = await api.post("/media", body, {
+    // Unnamed, axios would label it a URL-encoded form, which Android refuses to send.
+    headers: { "Content-Type": "multipart/form-data" },
+    timeout: UPLOAD_TIMEOUT_MS,
+    onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),
+  });
+  return url;
+}

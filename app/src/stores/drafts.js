@@ -1,0 +1,71 @@
+import { create } from "zustand";
+import { discardEntry, findEntry } from "~/outbox";
+import { discardPhoto } from "~/photos";
+import {
+  accountRecords,
+  bindToAccount,
+  followAccount,
+} from "~/storage/account";
+import { ACCOUNT_KEYS } from "~/storage/keys";
+
+/**
+ * New posts and edits that the server does not have yet, newest first. A draft is
+ * `{id, step, values, createdAt}`; an edit's also has `postId`, and the `base` values that it
+ * began with. Once submitted, its id is the clientId of its entry in the outbox.
+ */
+export const useDrafts = create(() => ({ drafts: [] }));
+bindToAccount(useDrafts);
+
+const allDrafts = () => useDrafts.getState().drafts;
+const others = (id) => allDrafts().filter((draft) => draft.id !== id);
+const hold = (drafts) =>
+  useDrafts.setState({
+    drafts: drafts.sort((a, b) => b.createdAt - a.createdAt),
+  });
+
+followAccount({
+  open: async () => hold(await accountRecords.readUnder(ACCOUNT_KEYS.drafts)),
+});
+
+export const findDraft = (id) => allDrafts().find((draft) => draft.id === id);
+export const hasUnsentDrafts = () => allDrafts().length > 0;
+
+/** The draft that the form goes on with: a post's edit, or else the latest unfinished alert. */
+export const resumableDraft = (postId) =>
+  allDrafts().find(
+    (draft) => draft.postId === postId && (postId || !findEntry(draft.id)),
+  );
+
+/** In a draft's `photoUrls`, a ref to the device's own file stands in until it is uploaded. */
+export const isLocalPhoto = (photo) => !photo.startsWith("/");
+
+const localPhotosOf = (draft) =>
+  draft?.values.photoUrls.filter(isLocalPhoto) ?? [];
+
+/** Adds a draft or merges into it. Resolves once it is stored; photos it dropped are deleted. */
+export async function saveDraft(changes) {
+  const before = findDraft(changes.id);
+  const draft = { createdAt: Date.now(), ...before, ...changes };
+  hold([...others(draft.id), draft]);
+  await accountRecords.write(ACCOUNT_KEYS.drafts + draft.id, draft);
+  const dropped = localPhotosOf(before).filter(
+    (ref) => !draft.values.photoUrls.includes(ref),
+  );
+  await Promise.all(dropped.map(discardPhoto));
+}
+
+export async function forgetDraft(id) {
+  const photos = localPhotosOf(findDraft(id));
+  hold(others(id));
+  await accountRecords.remove(ACCOUNT_KEYS.drafts + id);
+  await Promise.all(photos.map(discardPhoto));
+}
+
+export async function discardDraft(id) {
+  await discardEntry(id);
+  await forgetDraft(id);
+}
+
+/** How far the photos of each draft that is being sent have got, from 0 to 1, by its id. */
+export const useDraftProgress = create(() => ({}));
+bindToAccount(useDraftProgress);
