@@ -1,17 +1,3 @@
-import closeWithGrace from "close-with-grace";
-import { buildServer } from "./build-server.js";
-import { readSettings } from "./settings.js";
+import { runServer } from "./run-server.js";
 
-try {
-  const settings = readSettings(process.env);
-  const app = await buildServer(settings);
-  closeWithGrace({ delay: 10_000 }, async ({ err }) => {
-    if (err) app.log.error({ err }, "stopping after an unexpected error");
-    await app.close();
-  });
-  await app.listen({ host: settings.host, port: settings.port });
-  console.log(`Lost Pet Map is running at ${app.publicUrl()}`);
-} catch (error) {
-  console.error(`Lost Pet Map cannot start: ${error.message}`);
-  process.exit(1);
-}
+await runServer(process.env);

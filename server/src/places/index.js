@@ -9,9 +9,12 @@ const point = { lat: field.lat, lng: field.lng };
 // A map that was dragged round the world reports longitudes past 180°.
 const degrees = { type: "number", minimum: -1e6, maximum: 1e6 };
 
+export const nearestPlace = (location) =>
+  gazetteer().nearest(location, NAMED_WITHIN_KM);
+
 /** "Neighbourhood, city" where the data has one, or else the nearest town. */
 export function areaNameAt(location) {
-  const place = gazetteer().nearest(location, NAMED_WITHIN_KM);
+  const place = nearestPlace(location);
   if (!place) return UNKNOWN_AREA;
   return place.city ? `${place.name}, ${place.city}` : place.name;
 }

@@ -6,8 +6,8 @@ import { fileURLToPath } from "node:url";
 const SERVE = fileURLToPath(new URL("../serve.js", import.meta.url));
 
 /** Runs the server as a process of its own. `stop(signal)` resolves once it has exited. */
-export async function spawnServer(env) {
-  const child = spawn(process.execPath, [SERVE], {
+export async function spawnServer(env, entry = SERVE) {
+  const child = spawn(process.execPath, [entry], {
     env: {
       PATH: process.env.PATH,
       PORT: "0",

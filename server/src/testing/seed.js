@@ -1,6 +1,7 @@
 import { isoTime, RADIUS_KM, utcDate } from "@lost-pet-map/core";
 import { sql } from "kysely";
-import { isPostgres, newId } from "../database/index.js";
+import { newId } from "../database/index.js";
+import { asTable } from "../database/sets.js";
 import { photoUrl } from "../media/index.js";
 import { photoIdOf } from "../media/urls.js";
 import { locationColumns } from "../nearby/index.js";
@@ -10,14 +11,19 @@ import { signIn } from "./server.js";
 
 const BATCH = 1000;
 
-/** Adds a member who never signs in, and gives their id. */
-export async function seedMember(app, displayName = "Seeded member") {
+/** Adds a member without signing them in, and gives their id. */
+export async function seedMember(
+  app,
+  displayName = "Seeded member",
+  email = null,
+) {
   const id = newId();
   await app.db
     .insertInto("users")
     .values({
       id,
       displayName,
+      email,
       defaultRadiusKm: RADIUS_KM.initial,
       createdAt: app.clock(),
     })
@@ -59,15 +65,15 @@ function toRow(post, defaults) {
   };
 }
 
-// One JSON parameter, since building a statement of 24,000 values takes longer than running it.
 function insertRows(db, rows) {
-  const names = Object.keys(rows[0]);
-  const columns = sql.join(names.map((name) => sql.id(name)));
-  const source = isPostgres(db)
-    ? sql`${columns} from json_populate_recordset(null::posts, ${JSON.stringify(rows)})`
-    : sql`${sql.join(names.map((_, at) => sql`value ->> ${sql.lit(at)}`))}
-        from jsonb_each(${JSON.stringify(rows.map(Object.values))})`;
-  return sql`insert into posts (${columns}) select ${source}`.execute(db);
+  const types = Object.entries(rows[0]).map(([name, value]) => [
+    name,
+    typeof value === "number" ? "double precision" : "text",
+  ]);
+  return sql`insert into posts (${sql.join(types.map(([name]) => sql.id(name)))})
+    select * from ${asTable(db, rows, Object.fromEntries(types))} as seeded`.execute(
+    db,
+  );
 }
 
 /**

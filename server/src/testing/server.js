@@ -10,27 +10,27 @@ import { readSettings } from "../settings.js";
 
 const uniqueName = () => `t${randomBytes(6).toString("hex")}`;
 
-async function administer(statement) {
-  const client = new pg.Client(process.env.TEST_DATABASE_URL);
+async function administer(serverUrl, statement) {
+  const client = new pg.Client(serverUrl);
   await client.connect();
   await client.query(statement).finally(() => client.end());
 }
 
-/** An empty folder, and an empty PostgreSQL database when TEST_DATABASE_URL names a server. */
-export async function createScratchStorage() {
+/** An empty folder, and an empty PostgreSQL database when `serverUrl` names a server. */
+export async function createScratchStorage(
+  serverUrl = process.env.TEST_DATABASE_URL,
+) {
   const env = {
     DATA_DIR: await fs.mkdtemp(path.join(os.tmpdir(), "lost-pet-map-")),
   };
-  const database = process.env.TEST_DATABASE_URL && uniqueName();
+  const database = serverUrl && uniqueName();
   if (database) {
-    await administer(`create database ${database}`);
-    env.DATABASE_URL = new URL(
-      `/${database}`,
-      process.env.TEST_DATABASE_URL,
-    ).href;
+    await administer(serverUrl, `create database ${database}`);
+    env.DATABASE_URL = new URL(`/${database}`, serverUrl).href;
   }
   async function remove() {
-    if (database) await administer(`drop database ${database} with (force)`);
+    if (database)
+      await administer(serverUrl, `drop database ${database} with (force)`);
     await fs.rm(env.DATA_DIR, { recursive: true, force: true });
   }
   return { env, remove };

@@ -1,0 +1,21 @@
+import closeWithGrace from "close-with-grace";
+import { buildServer } from "./build-server.js";
+import { readSettings } from "./settings.js";
+
+/** Serves until the process is told to stop. `extend(app)` runs before it listens. */
+export async function runServer(environment, extend) {
+  try {
+    const settings = readSettings(environment);
+    const app = await buildServer(settings);
+    closeWithGrace({ delay: 10_000 }, async ({ err }) => {
+      if (err) app.log.error({ err }, "stopping after an unexpected error");
+      await app.close();
+    });
+    await extend?.(app);
+    await app.listen({ host: settings.host, port: settings.port });
+    console.log(`Lost Pet Map is running at ${app.publicUrl()}`);
+  } catch (error) {
+    console.error(`Lost Pet Map cannot start: ${error.message}`);
+    process.exit(1);
+  }
+}
