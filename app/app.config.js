@@ -1,3 +1,5 @@
+const { withEntitlementsPlist } = require("expo/config-plugins");
+
 const ID = "org.lostpetmap.app";
 const BRAND = "#1864ab";
 
@@ -20,6 +22,14 @@ const PERMISSION_TEXTS = {
 };
 
 const mapsKey = process.env.EXPO_PUBLIC_GOOGLE_MAPS_KEY;
+const googleIosClientId = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID;
+
+// Notifications are local. With this entitlement, signing would need a paid Apple account.
+const withoutRemotePush = (config) =>
+  withEntitlementsPlist(config, (entitlements) => {
+    delete entitlements.modResults["aps-environment"];
+    return entitlements;
+  });
 
 module.exports = {
   name: "Lost Pet Map",
@@ -42,7 +52,8 @@ module.exports = {
     // A cloud backup would copy chats and drafts off the phone.
     allowBackup: false,
     adaptiveIcon: {
-      foregroundImage: "./assets/icon.png",
+      foregroundImage: "./assets/adaptive-icon.png",
+      monochromeImage: "./assets/adaptive-icon.png",
       backgroundColor: BRAND,
     },
     blockedPermissions: [
@@ -53,6 +64,8 @@ module.exports = {
   web: { favicon: "./assets/icon.png", themeColor: BRAND },
   experiments: { baseUrl: "/app" },
   plugins: [
+    // First in the list, so that it runs last.
+    withoutRemotePush,
     ["expo-localization", { supportedLocales: Object.keys(PERMISSION_TEXTS) }],
     [
       "expo-secure-store",
@@ -80,5 +93,16 @@ module.exports = {
       "react-native-maps",
       { iosGoogleMapsApiKey: mapsKey, androidGoogleMapsApiKey: mapsKey },
     ],
-  ],
+    [
+      "expo-notifications",
+      { icon: "./assets/notification-icon.png", color: BRAND },
+    ],
+    googleIosClientId && [
+      "@react-native-google-signin/google-signin",
+      // Google hands the sign-in back through its client id, written backwards.
+      { iosUrlScheme: googleIosClientId.split(".").reverse().join(".") },
+    ],
+    // Uploads source maps during a release build, which fails without the token.
+    process.env.SENTRY_AUTH_TOKEN && "@sentry/react-native",
+  ].filter(Boolean),
 };

@@ -7,7 +7,7 @@ import { fileURLToPath } from "node:url";
 export const ROOT = fileURLToPath(new URL("../..", import.meta.url));
 export const inRoot = (...parts) => path.join(ROOT, ...parts);
 
-const QUIET_TOOLS = {
+export const QUIET_TOOLS = {
   EXPO_OFFLINE: "1",
   EXPO_NO_TELEMETRY: "1",
   SENTRYCLI_SKIP_DOWNLOAD: "1",

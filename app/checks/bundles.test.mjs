@@ -1,0 +1,56 @@
+import assert from "node:assert/strict";
+import fs from "node:fs/promises";
+import path from "node:path";
+import { test } from "node:test";
+import { expo, scratchFolder } from "./expo.mjs";
+
+const WEB_ONLY =
+  /node_modules\/(leaflet[^/]*|world-atlas|topojson-client|idb-keyval|expo-image-manipulator|react-native-web|react-dom)\/|(^|\/)app\/src\/.*\.web\.js$/;
+const PHONE_LIBRARIES = [
+  "react-native-maps",
+  "expo-secure-store",
+  "@bam.tech/react-native-image-resizer",
+  "@react-native-google-signin/google-signin",
+];
+
+test("the installed versions are the ones that this Expo SDK expects", async () => {
+  const { stdout } = await expo(["install", "--check"]);
+  assert.match(stdout, /Dependencies are up to date/);
+});
+
+test("the phone bundles export", async (t) => {
+  const folder = await scratchFolder(t);
+  await expo([
+    "export",
+    ...["--platform", "ios", "--platform", "android"],
+    ...["--output-dir", folder, "--source-maps"],
+    // Hermes's compiler for Linux ships for x64 only.
+    ...(process.arch.startsWith("arm") ? ["--no-bytecode"] : []),
+  ]);
+  const readJson = async (file) =>
+    JSON.parse(await fs.readFile(path.join(folder, file)));
+  const { fileMetadata } = await readJson("metadata.json");
+
+  for (const platform of ["ios", "android"]) {
+    const { sources } = await readJson(`${fileMetadata[platform].bundle}.map`);
+    const holds = (name) =>
+      sources.some((source) => source.includes(`node_modules/${name}/`));
+
+    await t.test(
+      `${platform} holds the phone's libraries, and nothing meant for the web`,
+      () => {
+        assert.deepEqual(
+          PHONE_LIBRARIES.filter((name) => !holds(name)),
+          [],
+        );
+        assert.deepEqual(
+          sources.filter((source) => WEB_ONLY.test(source)),
+          [],
+        );
+      },
+    );
+    await t.test(`${platform} leaves Sentry out when no DSN is set`, () => {
+      assert.equal(holds("@sentry/react-native"), false);
+    });
+  }
+});
