@@ -1,5 +1,20 @@
+import http from "node:http";
+import https from "node:https";
 import { buffer } from "node:stream/consumers";
+import { SECOND } from "@lost-pet-map/core";
 import { Client } from "minio";
+
+// A SeaweedFS that has just started can hold a write for 15 s.
+const PATIENCE_MS = 30 * SECOND;
+
+// Left alone, the client waits for ever on a store that has stopped answering.
+const withDeadline = (protocol) => ({
+  request: (options, onResponse) =>
+    protocol.request(
+      { ...options, signal: AbortSignal.timeout(PATIENCE_MS) },
+      onResponse,
+    ),
+});
 
 async function ensureBucket(client, bucket) {
   if (await client.bucketExists(bucket)) return;
@@ -12,10 +27,12 @@ async function ensureBucket(client, bucket) {
 export async function openS3Store(address) {
   const url = new URL(address);
   const bucket = url.pathname.replaceAll("/", "");
+  const useSSL = url.protocol === "https:";
   const client = new Client({
     endPoint: url.hostname,
     port: Number(url.port) || undefined,
-    useSSL: url.protocol === "https:",
+    useSSL,
+    transport: withDeadline(useSSL ? https : http),
     accessKey: decodeURIComponent(url.username),
     secretKey: decodeURIComponent(url.password),
   });
