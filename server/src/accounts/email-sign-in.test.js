@@ -126,6 +126,9 @@ test("a mail server that refuses gives a 503, and sign-in works once it is back"
   const { server, mailbox, request, verify, newCode } = await setUp(t);
   mailbox.accepting = false;
   await assertRefused(request(), 503, "mail_unavailable");
+  await assert.rejects(server.app.sendMail({ to: EMAIL, text: "From a job" }), {
+    message: "the mail was not accepted (550)",
+  });
   mailbox.accepting = true;
   assert.ok(!server.printed.join("").includes(EMAIL));
   assert.equal((await verify(await newCode())).status, 200);
