@@ -36,7 +36,7 @@ const PAGE_TEXTS = {
       color: "Cor",
       traits: "Características",
     },
-    eventDate: { lost: "Visto pela última vez", found: "Encontrado em" },
+    eventDate: { lost: "Visto em", found: "Encontrado em" },
     invitation: {
       lost: "Viu este pet? Fale com o tutor pelo app.",
       found: "Este pet é seu? Fale pelo app com quem o encontrou.",

@@ -82,6 +82,9 @@ dd {
 .located {
   background: #c92a2a;
 }
+.located::before {
+  content: "✓ ";
+}
 .found {
   background: #1971c2;
 }

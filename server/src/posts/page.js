@@ -32,6 +32,7 @@ const layout = (
 <meta name="robots" content="noindex">
 <title>${title} · ${SITE_NAME}</title>
 ${Object.entries(preview).map(([name, value]) => markup`<meta property="og:${name}" content="${value}">\n`)}
+<link rel="icon" href="data:,">
 <style>${STYLE}</style>
 </head>
 <body><header>${SITE_NAME}</header><main>${content}</main></body>
