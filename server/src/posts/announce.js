@@ -1,6 +1,7 @@
 import { chatPartnerIds } from "../chat/index.js";
 import { emitToWatchers } from "../nearby/index.js";
 import { userRoom } from "../realtime/index.js";
+import { postRoom } from "./watch.js";
 
 /**
  * Sends `post:changed` once a change is committed. `before` is the post as it
@@ -11,7 +12,10 @@ export async function announceChange(app, post, before = post) {
     const userIds = [post.ownerId, ...(await chatPartnerIds(app.db, post.id))];
     emitToWatchers(
       app,
-      { points: [post, before], rooms: userIds.map(userRoom) },
+      {
+        points: [post, before],
+        rooms: [...userIds.map(userRoom), postRoom(post.id)],
+      },
       "post:changed",
       { id: post.id },
     );
