@@ -1,12 +1,11 @@
 import { useEffect, useMemo } from "react";
-import { useShallow } from "zustand/react/shallow";
-import { useOutbox } from "~/outbox";
 import {
   postLane,
   usePosts,
   watchPost,
   withPendingChanges,
 } from "~/stores/posts";
+import useLane from "./useLane";
 
 /**
  * `{post, failure}`: the post from the cache, kept current, with the changes that wait in the
@@ -16,11 +15,7 @@ import {
 export default function usePost(id) {
   const known = usePosts(({ posts }) => posts[id]);
   const failure = usePosts(({ failures }) => failures[id]);
-  const entries = useOutbox(
-    useShallow((outbox) =>
-      outbox.entries.filter(({ lane }) => lane === postLane(id)),
-    ),
-  );
+  const entries = useLane(postLane(id));
   useEffect(() => (id ? watchPost(id) : undefined), [id]);
 
   const post = useMemo(

@@ -1,3 +1,12 @@
-export { rememberPost, usePosts } from "./cache";
+export { isOwn, rememberPost, usePosts } from "./cache";
+export { statusChoices } from "./choices";
+export { canHaveMatches, findMatches, MATCH_RADIUS_KM } from "./matches";
 export { postLane, withPendingChanges } from "./pending";
 export { loadOwnPosts, loadPost, useOwnListing, watchPost } from "./reads";
+export { onReportAnswer, reportLane, reportPost } from "./reports";
+export {
+  changeStatus,
+  deletePost,
+  describeRefusal,
+  useDisowned,
+} from "./writes";

@@ -6,7 +6,7 @@ import welcome from "./welcome";
 
 import form from "./form";
 
-// post
+import post from "./post";
 
 // chat
 
@@ -21,7 +21,7 @@ export default {
 
   form,
 
-  // post
+  post,
 
   // chat
 

@@ -1,0 +1,96 @@
+import { useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { Text } from "react-native-paper";
+import { PET_COLORS, RADIUS, TOUCH_TARGET } from "~/theme";
+import IconButton from "../IconButton";
+import Photo from "../Photo";
+import Pager from "./Pager";
+
+const SCRIM = "rgba(0, 0, 0, 0.65)";
+
+/** A post's photos, each shown whole: a crop may cut the very mark that tells a pet apart. */
+export default function PhotoCarousel({ urls, isPrivate }) {
+  const { t } = useTranslation();
+  const { width, height } = useWindowDimensions();
+  const pager = useRef(null);
+  const [turnedTo, setTurnedTo] = useState(0);
+  const total = urls.length;
+  const page = Math.min(turnedTo, total - 1);
+
+  const arrow = (side, step, label) => (
+    <IconButton
+      icon={`chevron-${side}`}
+      label={label}
+      color={PET_COLORS.onColor}
+      style={[styles.arrow, { [side]: 8 }]}
+      onPress={() => pager.current.setPage((page + step + total) % total)}
+    />
+  );
+
+  return (
+    <View
+      testID="photo-carousel"
+      style={[styles.frame, { height: Math.min(width * 0.72, height * 0.34) }]}
+    >
+      <Pager ref={pager} onPage={setTurnedTo}>
+        {urls.map((url, index) => (
+          <View key={url} collapsable={false} style={styles.page}>
+            {/* The thumbnail is there first on a weak signal, and then fills the margins. */}
+            <Photo
+              url={`${url}?size=thumb`}
+              isPrivate={isPrivate}
+              blurRadius={16}
+              style={StyleSheet.absoluteFill}
+            />
+            <Photo
+              url={`${url}?size=thumb`}
+              isPrivate={isPrivate}
+              contentFit="contain"
+              style={styles.whole}
+            />
+            <Photo
+              url={url}
+              isPrivate={isPrivate}
+              label={t("post.photos.one", { number: index + 1, total })}
+              contentFit="contain"
+              style={styles.whole}
+            />
+          </View>
+        ))}
+      </Pager>
+      {total > 1 && (
+        <>
+          {arrow("left", -1, t("post.photos.previous"))}
+          {arrow("right", 1, t("post.photos.next"))}
+          <Text testID="photo-count" variant="labelMedium" style={styles.count}>
+            {page + 1} / {total}
+          </Text>
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: "hidden", borderRadius: RADIUS },
+  page: { flex: 1, overflow: "hidden" },
+  whole: { position: "absolute", inset: 0, backgroundColor: "transparent" },
+  arrow: {
+    position: "absolute",
+    top: "50%",
+    marginTop: -TOUCH_TARGET / 2,
+    borderRadius: TOUCH_TARGET / 2,
+    backgroundColor: SCRIM,
+  },
+  count: {
+    position: "absolute",
+    right: 8,
+    bottom: 8,
+    paddingHorizontal: 8,
+    paddingVertical: 2,
+    borderRadius: RADIUS,
+    color: PET_COLORS.onColor,
+    backgroundColor: SCRIM,
+  },
+});

@@ -1,0 +1,103 @@
+import { hasBeenReopened, statusWord } from "@lost-pet-map/core";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import Button from "~/components/Button";
+import ConfirmSheet from "~/components/ConfirmSheet";
+import Icon from "~/components/Icon";
+import RadioRow from "~/components/RadioRow";
+import Sheet from "~/components/Sheet";
+import { changeStatus, statusChoices } from "~/stores/posts";
+import ReopenNote from "./ReopenNote";
+
+/** What follows a move, as `[glyph, translation key]`: on the map, in chats, and for undoing it. */
+function consequencesOf(post, status) {
+  const onMap = (icon, key) =>
+    post.visibility === "hidden"
+      ? ["eye-off-outline", "staysHidden"]
+      : [icon, key];
+  return {
+    found: [
+      onMap("map-marker-check-outline", "staysOnMap"),
+      ["lock-outline", "noWayBack"],
+    ],
+    resolved: [
+      onMap("map-marker-off-outline", "leavesMap"),
+      ["chat-outline", "chatsGoOn"],
+      hasBeenReopened(post)
+        ? ["lock-outline", "final"]
+        : ["restore", "canReopen"],
+    ],
+    open: [
+      onMap("map-marker-outline", "returnsToMap"),
+      ["lock-outline", "onlyReopen"],
+    ],
+  }[status];
+}
+
+/**
+ * Confirms a status change: the likeliest one, or with `offersAll` a choice of all that are
+ * allowed. It keeps to the post as it was when it opened, so its question never changes
+ * under the owner's thumb; if the post has moved on since, the server says so.
+ */
+export default function StatusSheet({ post: current, offersAll, onDismiss }) {
+  const { t } = useTranslation();
+  const [{ post, moves }] = useState(() => ({
+    post: current,
+    ...statusChoices(current, Date.now()),
+  }));
+  const [move, setMove] = useState(moves[0]);
+
+  if (!move) {
+    return (
+      <Sheet title={t("post.actions.changeStatus")} onDismiss={onDismiss}>
+        <ReopenNote post={post} />
+        <Button mode="text" onPress={onDismiss}>
+          {t("common.close")}
+        </Button>
+      </Sheet>
+    );
+  }
+
+  const isChoice = offersAll && moves.length > 1;
+  const say = (part) => t(`post.moves.${move.outcome}.${part}`);
+  const wordAfter = ({ status }) =>
+    t(`status.${statusWord({ ...post, status })}`);
+  return (
+    <ConfirmSheet
+      title={isChoice ? t("post.actions.changeStatus") : say("question")}
+      confirmLabel={say("confirm")}
+      onConfirm={() => changeStatus(post, move.status)}
+      onDismiss={onDismiss}
+    >
+      {isChoice && (
+        <View role="radiogroup" style={styles.choices}>
+          {moves.map((choice) => (
+            <RadioRow
+              key={choice.status}
+              label={wordAfter(choice)}
+              selected={choice === move}
+              onPress={() => setMove(choice)}
+            />
+          ))}
+        </View>
+      )}
+      <Text variant="bodyLarge">{say("meaning")}</Text>
+      {consequencesOf(post, move.status).map(([icon, key]) => (
+        <View key={key} style={styles.consequence}>
+          <Icon name={icon} size={20} />
+          <Text variant="bodyMedium" style={styles.words}>
+            {t(`post.then.${key}`, { status: wordAfter(move) })}
+          </Text>
+        </View>
+      ))}
+    </ConfirmSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  choices: { gap: 8 },
+  consequence: { flexDirection: "row", gap: 10 },
+  words: { flex: 1 },
+});

@@ -1,0 +1,18 @@
+import { STATUS_FLOW } from "@lost-pet-map/core";
+
+/** Each status that a post has had, with its time, then those still ahead, without one. */
+export function progressOf({ category, status, history }) {
+  const flow = STATUS_FLOW[category];
+  const statuses = Object.keys(flow);
+  const past = history.map((step, index) => ({
+    ...step,
+    // Only a Lost post is ever located, though it may have changed category since.
+    word: (flow[step.status] ?? STATUS_FLOW.lost[step.status]).word,
+    isReopening: index > 0 && step.status === "open",
+    isCurrent: index === history.length - 1,
+  }));
+  const ahead = statuses
+    .slice(statuses.indexOf(status) + 1)
+    .map((next) => ({ status: next, word: flow[next].word }));
+  return [...past, ...ahead];
+}

@@ -1,0 +1,220 @@
+export default {
+  title: "Publicação",
+  posted: "Publicado {{age}}",
+  postedBy: "Publicado por",
+  about: "Sobre este pet",
+  where: {
+    lost: "Onde foi visto pela última vez",
+    found: "Onde foi encontrado",
+    adoption: "Onde está",
+  },
+  eventDate: { lost: "Visto pela última vez", found: "Encontrado em" },
+  facts: {
+    category: "Categoria",
+    species: "Espécie",
+    breed: "Raça",
+    sex: "Sexo",
+    size: "Porte",
+    color: "Cor",
+    traits: "Características",
+  },
+  photos: {
+    one: "Foto {{number}} de {{total}}",
+    previous: "Foto anterior",
+    next: "Próxima foto",
+  },
+  gone: "Esta publicação não está mais disponível. Ela pode ter sido excluída ou ocultada para análise.",
+  openMap: "Abrir o mapa",
+  notLoaded:
+    "Não foi possível carregar esta publicação. Ela abre assim que houver conexão.",
+  actions: {
+    message: "Mensagem",
+    share: "Compartilhar",
+    report: "Denunciar",
+    edit: "Editar",
+    changeStatus: "Alterar status",
+    delete: "Excluir",
+  },
+  published: {
+    title: "Sua publicação está no mapa",
+    text: "Envie para vizinhos e grupos do bairro, para que mais gente veja.",
+  },
+  news: {
+    located: {
+      title: "Este pet foi localizado",
+      text: "Não precisa mais procurar. Obrigado pela ajuda.",
+    },
+    lost: {
+      title: "Esta busca terminou",
+      text: "O tutor resolveu este alerta. Não precisa mais procurar.",
+    },
+    found: {
+      title: "Este caso foi resolvido",
+      text: "Quem encontrou este pet não precisa mais de ajuda.",
+    },
+    adoption: {
+      title: "Não está mais para adoção",
+      text: "Outros pets perto de você ainda esperam um lar.",
+    },
+  },
+  hidden: {
+    title: "Oculta, aguardando análise",
+    owner:
+      "Várias pessoas denunciaram esta publicação, e ninguém mais a vê até que um moderador a analise. Você ainda pode editá-la, e suas conversas continuam.",
+    moderator:
+      "Várias pessoas denunciaram esta publicação. Só quem publicou e os moderadores a veem.",
+  },
+  removed: {
+    title: "Removida",
+    owner:
+      "Um moderador removeu esta publicação. Ninguém mais a vê, e só é possível excluí-la.",
+    moderator:
+      "Um moderador removeu esta publicação. Só quem publicou e os moderadores a veem.",
+  },
+  progress: {
+    title: "Status",
+    ahead: "Ainda não",
+    reopened: "Reaberto em {{when}}",
+  },
+  moves: {
+    located: {
+      action: "Marcar como Encontrado",
+      question: "Seu pet foi localizado?",
+      meaning:
+        "Para quando você sabe onde seu pet está, mas ele ainda não voltou. Quem está ajudando fica sabendo que pode parar de procurar.",
+      confirm: "Sim, pet localizado",
+    },
+    backHome: {
+      action: "Marcar como Resolvido",
+      question: "Seu pet voltou para casa?",
+      meaning:
+        "Para quando seu pet já está em casa, ou a busca terminou por outro motivo.",
+      confirm: "Resolver o alerta",
+    },
+    ownerFound: {
+      action: "Marcar como Resolvido",
+      question: "Você encontrou o tutor?",
+      meaning:
+        "Para quando o pet voltou para o tutor, ou está seguro em outro lugar.",
+      confirm: "Resolver o alerta",
+    },
+    adopted: {
+      action: "Marcar como adotado",
+      question: "Este pet foi adotado?",
+      meaning:
+        "O status passa a Resolvido, e quem perguntou vê que o pet não está mais disponível.",
+      confirm: "Sim, foi adotado",
+    },
+    reopen: {
+      action: "Reabrir",
+      question: "Reabrir esta publicação?",
+      meaning:
+        "As pessoas voltam a poder falar com você. Os vizinhos não recebem nova notificação, então compartilhe de novo.",
+      confirm: "Sim, reabrir",
+    },
+  },
+  then: {
+    staysOnMap: "A publicação continua no mapa, como “{{status}}”.",
+    leavesMap: "A publicação sai do mapa e da lista.",
+    returnsToMap: "A publicação volta ao mapa como “{{status}}”.",
+    staysHidden: "A publicação continua oculta até a análise de um moderador.",
+    chatsGoOn: "Suas conversas continuam, mas ninguém inicia uma nova.",
+    noWayBack: "Não dá para desfazer: o próximo passo é Resolvido.",
+    canReopen: "Você pode reabrir uma vez, em até 30 dias.",
+    final: "Não dá para desfazer: a publicação já foi reaberta uma vez.",
+    onlyReopen:
+      "Só é possível reabrir uma vez. Ao resolver de novo, será definitivo.",
+  },
+  reopen: {
+    until: "Pode ser reaberta até {{when}}.",
+    reopen_used: "Não pode ser reaberta: já foi reaberta uma vez.",
+    reopen_expired: "Não pode ser reaberta: foi resolvida há mais de 30 dias.",
+    post_removed: "Uma publicação removida não muda de status.",
+  },
+  waiting: {
+    sending: "Enviando…",
+    offline: "Aguardando conexão",
+    change:
+      "Sua alteração está salva neste celular. Os outros a verão assim que for enviada.",
+    deletion:
+      "Esta publicação será excluída. Até lá, outras pessoas ainda podem vê-la.",
+  },
+  refused: {
+    "post-status": "Sua mudança de status não foi aplicada",
+    "post-edit": "Sua edição não foi salva",
+    "post-delete": "A publicação não foi excluída",
+    dismiss: "Entendi",
+  },
+  conflict: "Outro aparelho alterou esta publicação antes, para “{{status}}”.",
+  alreadyThere:
+    "Outro aparelho já tinha marcado esta publicação como “{{status}}”.",
+  delete: {
+    question: "Excluir esta publicação?",
+    meaning:
+      "A publicação e as fotos são excluídas de vez. Não dá para desfazer. Suas conversas ficam.",
+    resolveInstead:
+      "Se terminou bem, prefira marcar como Resolvido. Assim, quem ajudou fica sabendo.",
+    confirm: "Excluir de vez",
+    done: "Publicação excluída.",
+  },
+  matches: {
+    lost: {
+      title: "Encontrados perto de você",
+      some: "Encontrados a até {{km}} km, por volta do dia em que seu pet sumiu ou depois.",
+      none: "Nada a até {{km}} km por enquanto. Os pets que alguém encontrar aparecem aqui.",
+    },
+    found: {
+      title: "Perdidos perto de você",
+      some: "Perdidos a até {{km}} km, por volta do dia em que você encontrou este pet ou antes.",
+      none: "Nada a até {{km}} km por enquanto. Os alertas dos tutores aparecem aqui.",
+    },
+    failed:
+      "Não foi possível buscar. Os resultados aparecem assim que houver conexão.",
+    more: "Mostrar mais ({{left}})",
+  },
+  share: {
+    title: "Compartilhar publicação",
+    meaning:
+      "Quem tiver o link vê as fotos e a descrição, mas não o ponto no mapa nem quem publicou.",
+    message: "{{status}}: {{species}}, {{area}}\n{{link}}",
+    link: "Compartilhar o link",
+    copy: "Copiar o link",
+    photo: "Compartilhar a foto",
+    copied: "Link copiado.",
+    failed:
+      "Não foi possível compartilhar. Confira o sinal ou tente de outro jeito.",
+  },
+  report: {
+    title: "Denunciar publicação",
+    meaning: "Quem publicou não fica sabendo quem denunciou.",
+    reason: "Motivo",
+    reasons: {
+      scam: "Golpe",
+      suspicious: "Suspeita",
+      inappropriate: "Imprópria",
+      other: "Outro",
+    },
+    chooseReason: "Escolha um motivo.",
+    note: "Observação (opcional)",
+    send: "Enviar denúncia",
+    sent: "Denúncia enviada. Obrigado.",
+    waiting: "Sua denúncia está salva e será enviada assim que houver conexão.",
+    limited:
+      "Você atingiu o limite de {{max}} denúncias por dia. Esta ficou salva e será enviada depois de {{when}}.",
+  },
+  mine: {
+    title: "Minhas publicações",
+    groups: {
+      open: "Em aberto",
+      found: "Pet localizado",
+      resolved: "Resolvidas",
+    },
+    empty:
+      "Você ainda não publicou nada. Perdeu um pet, encontrou um, ou tem um para adoção?",
+    create: "Criar um alerta",
+    notLoaded:
+      "Não foi possível carregar suas publicações. Elas aparecem assim que houver conexão.",
+    unread_one: "{{count}} mensagem não lida",
+    unread_other: "{{count}} mensagens não lidas",
+  },
+};
