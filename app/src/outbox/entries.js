@@ -1,5 +1,9 @@
 import { create } from "zustand";
-import { accountRecords, bindToAccount } from "~/storage/account";
+import {
+  accountRecords,
+  bindToAccount,
+  openAccountId,
+} from "~/storage/account";
 import { ACCOUNT_KEYS } from "~/storage/keys";
 
 /**
@@ -21,21 +25,31 @@ export const findEntry = (clientId) =>
   allEntries().find((entry) => entry.clientId === clientId);
 
 export async function loadEntries() {
-  useOutbox.setState({
-    entries: inOrder(await accountRecords.readUnder(ACCOUNT_KEYS.outbox)),
-  });
+  const userId = openAccountId();
+  const stored = await accountRecords.readUnder(ACCOUNT_KEYS.outbox);
+  if (userId === openAccountId())
+    useOutbox.setState({ entries: inOrder(stored) });
 }
 
-export async function storeEntry(entry) {
-  await accountRecords.write(keyOf(entry.clientId), entry);
+const hold = (entry) =>
   useOutbox.setState(({ entries }) => ({
     entries: inOrder([...without(entries, entry.clientId), entry]),
   }));
+
+/** Disk first: an entry that could not be stored is never sent. */
+export async function addEntry(entry) {
+  const userId = openAccountId();
+  await accountRecords.write(keyOf(entry.clientId), entry);
+  if (userId && userId === openAccountId()) hold(entry);
 }
 
+/** Memory first: a slow write must not bring back an entry that went meanwhile. */
 export async function changeEntry(clientId, changes) {
   const entry = findEntry(clientId);
-  if (entry) await storeEntry({ ...entry, ...changes });
+  if (!entry) return;
+  const changed = { ...entry, ...changes };
+  hold(changed);
+  await accountRecords.write(keyOf(clientId), changed);
 }
 
 export async function removeEntry(clientId) {

@@ -1,15 +1,15 @@
-import { SECOND } from "@lost-pet-map/core";
+import { MINUTE, SECOND } from "@lost-pet-map/core";
 import { randomId } from "~/lib/randomId";
 import ServerError from "~/network/ServerError";
 import { resync } from "~/network/socket";
-import { followAccount } from "~/storage/account";
+import { followAccount, openAccountId } from "~/storage/account";
 import {
+  addEntry,
   allEntries,
   changeEntry,
   findEntry,
   loadEntries,
   removeEntry,
-  storeEntry,
 } from "./entries";
 
 export { findEntry, useOutbox } from "./entries";
@@ -25,6 +25,7 @@ let lastCreatedAt = 0;
  * Says how one kind of write is made.
  * - `send(entry, keep)` makes the call and applies its answer to the stores. It may run more
  *   than once; `await keep(changes)` stores progress, such as an uploaded photo, in the payload.
+ *   It throws once the entry was discarded or its account closed, which ends the sending there.
  * - `onRefused(entry, error)` hears of a final refusal. The entry stays, with its `refusal`,
  *   until it is retried or discarded.
  * - `cleanUp(entry)` runs once the entry is gone, sent or discarded.
@@ -49,12 +50,13 @@ function nextCreatedAt() {
  */
 export async function enqueue({ clientId = randomId(), ...write }) {
   const entry = { ...write, clientId, createdAt: nextCreatedAt() };
-  await storeEntry(entry);
+  await addEntry(entry);
   sendDue();
   return entry;
 }
 
 export async function retryEntry(clientId) {
+  run?.pauses.delete(clientId);
   await changeEntry(clientId, {
     refusal: undefined,
     createdAt: nextCreatedAt(),
@@ -71,6 +73,7 @@ export async function discardEntry(clientId) {
 async function finish(clientId) {
   const entry = findEntry(clientId);
   if (!entry) return;
+  run?.pauses.delete(clientId);
   await removeEntry(clientId);
   await writes.get(entry.kind).cleanUp?.(entry);
 }
@@ -99,35 +102,43 @@ async function handleFailure(entry, error) {
     return backOff(entry, run);
   if (error.code === "rate_limited") {
     return changeEntry(entry.clientId, {
-      limitedUntil: Date.now() + error.body.retryAfterMs,
+      limitedUntil: Date.now() + (error.body.retryAfterMs ?? MINUTE),
     });
   }
-  if (!(error instanceof ServerError))
-    console.warn(`Could not send a ${entry.kind}`, error);
+  if (!error.body) console.warn(`Could not send a ${entry.kind}`, error);
   await dropDependants(entry.clientId);
   await changeEntry(entry.clientId, {
     refusal: error.body ?? { code: "unexpected" },
-    limitedUntil: undefined,
   });
   await writes.get(entry.kind).onRefused?.(entry, error);
 }
 
 async function attempt(entry) {
   const ownRun = run;
-  const keep = (changes) =>
-    changeEntry(entry.clientId, {
-      payload: { ...findEntry(entry.clientId)?.payload, ...changes },
-    });
+  // A discarded entry can be queued again under its clientId, while this try is still out.
+  const isWanted = () =>
+    run === ownRun && findEntry(entry.clientId)?.createdAt === entry.createdAt;
+  async function keep(changes) {
+    if (isWanted())
+      await changeEntry(entry.clientId, {
+        payload: { ...findEntry(entry.clientId).payload, ...changes },
+      });
+    if (!isWanted()) throw new ServerError({ code: "cancelled" });
+  }
+  async function send() {
+    if (entry.limitedUntil) {
+      await changeEntry(entry.clientId, { limitedUntil: undefined });
+      if (!isWanted()) return;
+    }
+    await writes.get(entry.kind).send(entry, keep);
+  }
 
   ownRun.busyLanes.add(entry.lane);
   try {
-    await writes
-      .get(entry.kind)
-      .send(entry, keep)
-      .then(
-        () => run === ownRun && finish(entry.clientId),
-        (error) => run === ownRun && handleFailure(entry, error),
-      );
+    await send().then(
+      () => isWanted() && finish(entry.clientId),
+      (error) => isWanted() && handleFailure(entry, error),
+    );
   } catch (error) {
     console.warn("The outbox could not store a result", error);
     backOff(entry, ownRun);
@@ -166,9 +177,10 @@ export function flushOutbox() {
 resync.on(flushOutbox);
 
 followAccount({
-  async open() {
+  async open(userId) {
     await loadEntries();
-    run = { busyLanes: new Set(), pauses: new Map() };
+    if (userId === openAccountId())
+      run = { busyLanes: new Set(), pauses: new Map() };
   },
   close() {
     clearTimeout(run?.timer);
