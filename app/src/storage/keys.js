@@ -8,6 +8,8 @@ export const DEVICE_KEYS = {
 /** Kept for each account, and erased when it signs out. A name ending in "/" starts many keys. */
 export const ACCOUNT_KEYS = {
   user: "user",
+  centre: "centre",
+  nearby: "nearby",
   outbox: "outbox/",
   drafts: "drafts/",
   blocks: "blocks",

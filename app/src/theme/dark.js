@@ -30,5 +30,12 @@ export default {
     outlineVariant: "#363a42",
     backdrop: "rgba(0, 0, 0, 0.65)",
   },
+  map: {
+    land: "#20252c",
+    water: "#0e1c2c",
+    line: "#41505f",
+    grid: "#343b45",
+    label: "#a3b0c2",
+  },
   raisedSurface: "#26282c",
 };

@@ -6,18 +6,12 @@ import light from "./light";
 
 export { useTheme };
 export { FONT_FILES, REGULAR, STRONG } from "./fonts";
+export { CATEGORY_ICONS, PET_COLORS, SPECIES_ICONS } from "./pets";
 
 export const TOUCH_TARGET = 44;
 export const RADIUS = 12;
+export const FLOATING = { boxShadow: "0 2px 8px rgba(16, 28, 46, 0.22)" };
 
-// The same in both schemes, so that a colour always means one thing. All carry `onColor` text.
-export const PET_COLORS = {
-  lost: "#c92a2a",
-  found: "#1971c2",
-  adoption: "#237032",
-  resolved: "#5c6675",
-  onColor: "#ffffff",
-};
 export const AVATAR_COLORS = [
   "#5f3dc4",
   "#0b7285",
@@ -27,16 +21,10 @@ export const AVATAR_COLORS = [
   "#087f5b",
 ];
 
-export const CATEGORY_ICONS = {
-  lost: "alert",
-  found: "hand-heart",
-  adoption: "home-heart",
-};
-export const SPECIES_ICONS = { dog: "dog", cat: "cat", other: "paw" };
-
-const build = (base, { colors, raisedSurface }) => ({
+const build = (base, { colors, raisedSurface, map }) => ({
   ...base,
   fonts,
+  map,
   roundness: 3,
   colors: {
     ...base.colors,

@@ -30,5 +30,12 @@ export default {
     outlineVariant: "#d8e0ea",
     backdrop: "rgba(16, 28, 46, 0.5)",
   },
+  map: {
+    land: "#f4f3ee",
+    water: "#bcdcf2",
+    line: "#a9bccd",
+    grid: "#d5d6d0",
+    label: "#55657c",
+  },
   raisedSurface: "#ffffff",
 };

@@ -2,7 +2,7 @@ import { WORDS } from "@lost-pet-map/core";
 import common from "./common";
 import errors from "./errors";
 import welcome from "./welcome";
-// map
+import map from "./map";
 
 import form from "./form";
 
@@ -17,7 +17,7 @@ export default {
   common,
   errors,
   welcome,
-  // map
+  map,
 
   form,
 

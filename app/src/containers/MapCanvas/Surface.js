@@ -1,0 +1,149 @@
+import { useEffect, useMemo, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import MapView, { Circle, Marker, PROVIDER_GOOGLE } from "react-native-maps";
+import EmptyState from "~/components/EmptyState";
+import { useTheme } from "~/theme";
+import IMAGES from "../../../assets/markers";
+import { ZOOM, zoomOfSpan } from "./camera";
+import { googleStyle, MAPS_KEY } from "./googleMaps";
+import { DIGIT_WIDTH, SPRITES } from "./sprites";
+
+const MOVE_MS = 350;
+
+const toCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
+const toPoint = ({ latitude, longitude }) => ({
+  lat: latitude,
+  lng: longitude,
+});
+const toCamera = (camera) => ({
+  center: toCoordinate(camera),
+  zoom: camera.zoom,
+  heading: 0,
+  pitch: 0,
+});
+
+// Images only, since Android clips markers made of views. A count is one image for each digit.
+function layersOf({ sprite, count = "" }) {
+  const digits = [...String(count)];
+  return [
+    { sprite, anchor: SPRITES[sprite].anchor },
+    ...digits.map((digit, at) => {
+      const shift = (at - (digits.length - 1) / 2) * DIGIT_WIDTH;
+      return {
+        sprite: `digit-${digit}`,
+        anchor: { x: 0.5 - shift / SPRITES[`digit-${digit}`].width, y: 0.5 },
+      };
+    }),
+  ];
+}
+
+const drawMarker = (marker, order) =>
+  layersOf(marker).map(({ sprite, anchor }, at) => (
+    <Marker
+      // Android keeps a marker's old picture, so a new look is a new marker.
+      key={[marker.id, marker.sprite, marker.count, at].join()}
+      testID={at === 0 ? marker.testID : undefined}
+      accessibilityLabel={at === 0 ? marker.label : undefined}
+      coordinate={toCoordinate(marker)}
+      image={IMAGES[sprite]}
+      anchor={anchor}
+      zIndex={2 * order + Math.sign(at)}
+      tracksViewChanges={false}
+      draggable={Boolean(marker.onDrop)}
+      onPress={() => marker.onPress?.()}
+      onDragEnd={({ nativeEvent }) =>
+        marker.onDrop(toPoint(nativeEvent.coordinate))
+      }
+    />
+  ));
+
+function GoogleSurface({ camera, markers, circle, still, onPress }) {
+  const theme = useTheme();
+  const map = useRef(null);
+  const [ready, setReady] = useState(false);
+  const [initialCamera] = useState(() => toCamera(camera.request));
+  const mapStyle = useMemo(() => googleStyle(theme), [theme]);
+  const { request } = camera;
+  const { primary } = theme.colors;
+
+  useEffect(() => {
+    if (!ready) return;
+    if (request.instant) map.current.setCamera(toCamera(request));
+    else map.current.animateCamera(toCamera(request), { duration: MOVE_MS });
+  }, [request, ready]);
+
+  function handleRest(region, { isGesture }) {
+    if (!isGesture) return;
+    // Across the date line the span may come out negative.
+    const span = (region.longitudeDelta + 360) % 360 || 360;
+    camera.onGestureEnd({
+      ...toPoint(region),
+      zoom: zoomOfSpan(span, camera.size.width),
+    });
+  }
+
+  function handlePress({ nativeEvent }) {
+    // Android reports a tap on a marker to the map as well.
+    if (nativeEvent.action !== "marker-press")
+      onPress?.(toPoint(nativeEvent.coordinate));
+  }
+
+  return (
+    <MapView
+      ref={map}
+      testID="google-map"
+      provider={PROVIDER_GOOGLE}
+      style={[StyleSheet.absoluteFill, still && styles.still]}
+      initialCamera={initialCamera}
+      customMapStyle={mapStyle}
+      minZoomLevel={ZOOM.min}
+      maxZoomLevel={ZOOM.max}
+      scrollEnabled={!still}
+      zoomEnabled={!still}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      toolbarEnabled={false}
+      moveOnMarkerPress={false}
+      onMapReady={() => setReady(true)}
+      onRegionChangeComplete={handleRest}
+      onPress={handlePress}
+      onPoiClick={handlePress}
+    >
+      {circle && (
+        <>
+          <Circle
+            testID="search-circle"
+            center={toCoordinate(circle)}
+            radius={circle.radiusKm * 1000}
+            strokeColor={primary}
+            strokeWidth={2}
+          />
+          <Circle
+            center={toCoordinate(circle)}
+            radius={circle.filledKm * 1000}
+            strokeColor="transparent"
+            fillColor={`${primary}14`}
+          />
+        </>
+      )}
+      {markers.flatMap(drawMarker)}
+    </MapView>
+  );
+}
+
+export default function Surface(props) {
+  const { t } = useTranslation();
+  // Without a key, Android's map crashes as it is made, and iOS is built with no Google map at all.
+  if (!MAPS_KEY)
+    return (
+      <EmptyState
+        testID="no-maps-key"
+        icon="map-outline"
+        text={t("map.noKey")}
+      />
+    );
+  return <GoogleSurface {...props} />;
+}
+
+const styles = StyleSheet.create({ still: { pointerEvents: "none" } });

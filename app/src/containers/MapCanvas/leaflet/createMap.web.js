@@ -1,0 +1,73 @@
+import { wrapLongitude } from "@lost-pet-map/core";
+import L from "leaflet";
+import { ZOOM } from "../camera";
+
+const MOVE_SECONDS = 0.35;
+
+export const toPoint = ({ lat, lng }) => ({
+  lat: Math.max(-90, Math.min(90, lat)),
+  lng: wrapLongitude(lng),
+});
+
+/** Leaflet repeats the world sideways. This is the copy of a point that is nearest the view. */
+export function inView(map, { lat, lng }) {
+  const middle = map.getCenter().lng;
+  return L.latLng(lat, lng + 360 * Math.round((middle - lng) / 360));
+}
+
+export function createMap(element, { camera, still, onPress, onGestureEnd }) {
+  const map = L.map(element, {
+    center: camera,
+    zoom: camera.zoom,
+    minZoom: ZOOM.min,
+    maxZoom: ZOOM.max,
+    zoomSnap: 0,
+    wheelPxPerZoomLevel: 40,
+    zoomControl: false,
+    keyboard: !still,
+    // Leaflet drops any move that is asked for during this animation.
+    zoomAnimation: false,
+    trackResize: false,
+    renderer: L.svg({ padding: 1 }),
+  });
+  map.attributionControl.setPrefix(false);
+  L.control.scale({ imperial: false, maxWidth: 80 }).addTo(map);
+
+  let byUser = false;
+  for (const input of ["pointerdown", "wheel", "keydown"])
+    element.addEventListener(input, () => (byUser = true), {
+      capture: true,
+      passive: true,
+    });
+  map.on("moveend", () => {
+    if (byUser)
+      onGestureEnd({ ...toPoint(map.getCenter()), zoom: map.getZoom() });
+  });
+  map.on("click", ({ latlng }) => onPress(toPoint(latlng)));
+
+  const resizes = new ResizeObserver(() => {
+    if (!element.clientHeight) return;
+    byUser = false;
+    map.invalidateSize();
+  });
+  resizes.observe(element);
+
+  const calm = matchMedia("(prefers-reduced-motion: reduce)");
+  return {
+    map,
+    moveTo({ zoom, instant, ...point }) {
+      byUser = false;
+      const target = inView(map, point);
+      const inSight =
+        element.clientHeight && map.getBounds().pad(1).contains(target);
+      const there = zoom === map.getZoom() && map.getCenter().equals(target);
+      if (instant || calm.matches || !inSight || there)
+        map.setView(target, zoom, { animate: false });
+      else map.flyTo(target, zoom, { duration: MOVE_SECONDS });
+    },
+    remove() {
+      resizes.disconnect();
+      map.remove();
+    },
+  };
+}

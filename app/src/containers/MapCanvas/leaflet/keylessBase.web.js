@@ -1,0 +1,109 @@
+import L from "leaflet";
+import debounce from "lodash.debounce";
+import i18n from "~/i18n";
+import { api } from "~/network/api";
+import { useConnection } from "~/network/connection";
+import { resync } from "~/network/socket";
+import { WORLD_POINTS } from "../camera";
+import { prepareRings, ringsIn } from "./coasts";
+import { inView } from "./createMap.web";
+import { groundLabel } from "./label.web";
+
+// The coasts are right to about a kilometre. Closer in they fade, or a seafront would lie in the sea.
+const COAST_FADE = { from: 11.5, to: 14 };
+const LABELS_PAUSE_MS = 200;
+
+let rings = null;
+let loading = null;
+const loadRings = () =>
+  (loading ??= import("world-atlas/countries-10m.json").then(
+    (atlas) => (rings = prepareRings(atlas.default ?? atlas)),
+    () => (loading = null),
+  ));
+
+const boxOf = (bounds) => ({
+  south: bounds.getSouth(),
+  west: bounds.getWest(),
+  north: bounds.getNorth(),
+  east: bounds.getEast(),
+});
+
+/** The sea is the view with the land cut out of it, so the line between two countries shows too. */
+function drawSea(map, sea) {
+  const zoom = map.getZoom();
+  const strength = Math.min(
+    1,
+    (COAST_FADE.to - zoom) / (COAST_FADE.to - COAST_FADE.from),
+  );
+  if (!rings || strength <= 0) return sea.setLatLngs([]);
+  const bounds = map.getBounds().pad(1.1);
+  const box = boxOf(bounds);
+  const frame = L.bounds([box.west, box.south], [box.east, box.north]);
+  const land = ringsIn(rings, box, (1.5 * 360) / (WORLD_POINTS * 2 ** zoom))
+    .map((points) =>
+      L.PolyUtil.clipPolygon(points, frame).map(({ x, y }) => [y, x]),
+    )
+    .filter((points) => points.length > 2);
+  const view = [
+    bounds.getSouthWest(),
+    bounds.getNorthWest(),
+    bounds.getNorthEast(),
+    bounds.getSouthEast(),
+  ];
+  sea
+    .setLatLngs([view, ...land])
+    .setStyle({ fillOpacity: strength, opacity: strength })
+    .bringToBack();
+}
+
+/** Bundled coasts and borders, and place names from our server. It gives the way to remove them. */
+export function addKeylessBase(map) {
+  const sea = L.polygon([], { className: "pet-map-sea", interactive: false });
+  const names = L.layerGroup();
+  const grid = L.gridLayer({
+    className: "pet-map-grid",
+    updateWhenZooming: false,
+  });
+  const base = L.layerGroup([grid, sea, names], {
+    attribution: i18n.t("map.credits"),
+  }).addTo(map);
+  let lastAsked = null;
+
+  const drawNames = debounce(async () => {
+    if (!useConnection.getState().online) return;
+    const own = (lastAsked = boxOf(map.getBounds()));
+    // Names are a nicety: on a failure the old ones stay.
+    const { places } = await api.get("/geo/labels", own).catch(() => ({}));
+    if (!places || own !== lastAsked) return;
+    names.clearLayers();
+    places.forEach((place, rank) =>
+      names.addLayer(
+        groundLabel(
+          inView(map, place),
+          place.name,
+          rank < 3 ? "pet-map-major" : "",
+        ),
+      ),
+    );
+  }, LABELS_PAUSE_MS);
+
+  function draw() {
+    drawSea(map, sea);
+    drawNames();
+  }
+  function load() {
+    draw();
+    if (!rings) loadRings().then(() => map.hasLayer(base) && drawSea(map, sea));
+  }
+
+  load();
+  map.on("moveend", draw);
+  const stopResync = resync.on(load);
+  return () => {
+    stopResync();
+    drawNames.cancel();
+    lastAsked = null;
+    map.off("moveend", draw);
+    base.remove();
+  };
+}

@@ -1,0 +1,74 @@
+export default {
+  name: "Mapa",
+  noKey:
+    "Esta versão do app foi gerada sem uma chave do Google Maps, por isso não desenha o mapa. Todo o resto funciona.",
+  credits: "Natural Earth · GeoNames (CC BY)",
+  zoomIn: "Aproximar",
+  zoomOut: "Afastar",
+  toDevice: "Ir para a minha localização",
+  searchHere: "Buscar nesta área",
+  chosenArea: "Área escolhida",
+  closeCard: "Fechar a prévia",
+  merged: "{{count}} pets: {{mix}}",
+  pile: "{{count}} pets neste ponto",
+  distance: {
+    label: "Distância da busca",
+    less: "Diminuir a distância",
+    more: "Aumentar a distância",
+  },
+  filters: {
+    category: "Categoria",
+    species: "Espécie",
+    clear: "Limpar filtros",
+  },
+  results: {
+    count_zero: "Nenhum pet em {{distance}}",
+    count_one: "1 pet em {{distance}}",
+    count_other: "{{count}} pets em {{distance}}",
+    over: "{{count}}+ pets em {{distance}}",
+    within: "Em até {{distance}}",
+    capped: "Exibindo os {{count}} mais próximos",
+    searching: "Buscando…",
+    saved: "Salvo {{age}}",
+    partial: "Salvo {{age}}, podem faltar alguns",
+    refresh: "Atualizar a lista",
+    empty: "Nenhum pet nesta área — aumente a distância ou crie um alerta.",
+    widen: "Ampliar para {{distance}}",
+    create: "Criar um alerta",
+    failed: "Não foi possível carregar os pets desta área.",
+    offline:
+      "Você está offline e não há pets salvos para esta busca. Ela será refeita quando a conexão voltar.",
+  },
+  locate: {
+    title: "Onde vamos procurar?",
+    finding: "Buscando a sua localização…",
+    use: "Usar minha localização",
+    settings: "Abrir configurações",
+    unasked:
+      "Compartilhe a sua localização para ver os pets por perto, ou escolha um lugar.",
+    denied: "A localização não foi permitida. Permita, ou escolha um lugar.",
+    blocked:
+      "A localização está bloqueada para este app. Libere nas configurações, ou escolha um lugar.",
+    granted:
+      "Não achamos a sua localização. Veja se o GPS está ligado, ou escolha um lugar.",
+  },
+  places: {
+    search: "Buscar cidade ou endereço",
+    change: "{{name}}. Buscar outro lugar",
+    clear: "Apagar o texto",
+    hint: "Digite uma cidade ou um bairro, como “Recife, PE”.",
+    none: "Nenhum lugar corresponde a “{{text}}”. Tente a cidade mais próxima.",
+    cityOnly:
+      "Achamos só a cidade, não a rua. Escolha a cidade e depois arraste o mapa.",
+    offline:
+      "Buscar um lugar precisa de conexão. Você ainda pode arrastar o mapa.",
+  },
+  picker: {
+    pin: "O ponto escolhido",
+    adjust: "Toque no mapa ou arraste o pino para movê-lo.",
+    place: "Toque no mapa para pôr o pino, ou busque um lugar.",
+    noGps: "Sua localização não está disponível",
+    none: "Nenhum ponto escolhido",
+    unnamed: "Pino posicionado",
+  },
+};

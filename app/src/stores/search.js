@@ -1,0 +1,106 @@
+import { allows, distanceKm, RADIUS_KM } from "@lost-pet-map/core";
+import { create } from "zustand";
+import { findPosition } from "~/location";
+import { bindToAccount, openAccountId } from "~/storage/account";
+import { ACCOUNT_KEYS } from "~/storage/keys";
+import { addPin, reachKm, useNearby } from "./nearby";
+import { useUser } from "./session";
+
+// A GPS that stands still wanders by about this much, which is no reason to search again.
+const GPS_DRIFT_KM = 0.025;
+
+/** What Map and List search for. Only the centre outlives a restart, so no old filter hides a pet. */
+export const useSearch = create(() => ({
+  // `{lat, lng, name?, fromDevice?}`. Each new one, even at the same spot, frames the map again.
+  centre: null,
+  // Null until the slider is used, which leaves the user's default.
+  radiusKm: null,
+  sliding: false,
+  category: [],
+  species: [],
+}));
+bindToAccount(useSearch, { key: ACCOUNT_KEYS.centre, fields: ["centre"] });
+
+/** `permission` is null until it was first read. `letDown`: the user asked, and got no position. */
+export const useDevice = create(() => ({
+  permission: null,
+  position: null,
+  locating: false,
+  letDown: false,
+}));
+bindToAccount(useDevice);
+
+export const radiusOf = (search, user) =>
+  search.radiusKm ?? user?.defaultRadiusKm ?? RADIUS_KM.initial;
+
+export const slideRadius = (radiusKm) =>
+  useSearch.setState({ radiusKm, sliding: true });
+export const setRadius = (radiusKm) =>
+  useSearch.setState({ radiusKm, sliding: false });
+export const clearFilters = () =>
+  useSearch.setState({ category: [], species: [] });
+export const dismissLocationHelp = () => useDevice.setState({ letDown: false });
+
+/** `filter` is "category" or "species". */
+export const toggleChoice = (filter, choice) =>
+  useSearch.setState(({ [filter]: chosen }) => ({
+    [filter]: chosen.includes(choice)
+      ? chosen.filter((other) => other !== choice)
+      : [...chosen, choice],
+  }));
+
+export function setCentre({ lat, lng, name, fromDevice }) {
+  useSearch.setState({ centre: { lat, lng, name, fromDevice } });
+  dismissLocationHelp();
+}
+
+/** Reads the position, and centres on it if `follow` and the user chose no place meanwhile. */
+async function locate({ ask, follow }) {
+  const account = openAccountId();
+  const before = useSearch.getState().centre;
+  useDevice.setState({ locating: true });
+  const { permission, position } = await findPosition({ ask });
+  if (account !== openAccountId()) return;
+
+  const { centre } = useSearch.getState();
+  const undisturbed = centre === before;
+  useDevice.setState({
+    permission,
+    position,
+    locating: false,
+    ...(ask && { letDown: undisturbed && !position }),
+  });
+  if (!position || !follow || !undisturbed) return;
+  const stoodStill =
+    centre?.fromDevice && distanceKm(centre, position) < GPS_DRIFT_KM;
+  if (ask || !stoodStill) setCentre({ ...position, fromDevice: true });
+}
+
+export const goToDevice = () => locate({ ask: true, follow: true });
+
+/** At start, and on each return to the app, which leaves a place that the user chose alone. */
+export async function checkDevice() {
+  const { permission, locating, letDown } = useDevice.getState();
+  const { centre } = useSearch.getState();
+  if (!locating)
+    await locate({
+      follow: !permission || !centre || centre.fromDevice || letDown,
+    });
+}
+
+/** Changes the search as little as is needed for a post to show. */
+export function revealPost(post) {
+  const search = useSearch.getState();
+  const shownKm = Math.min(
+    radiusOf(search, useUser.getState().user),
+    reachKm(useNearby.getState().answer),
+  );
+  if (
+    !allows(search.category, post.category) ||
+    !allows(search.species, post.species)
+  )
+    clearFilters();
+  if (!search.centre || distanceKm(search.centre, post) >= shownKm)
+    setCentre(post);
+  addPin(post);
+}

@@ -1,0 +1,15 @@
+// The same in both schemes, so that a colour always means one thing. All carry `onColor` text.
+export const PET_COLORS = {
+  lost: "#c92a2a",
+  found: "#1971c2",
+  adoption: "#237032",
+  resolved: "#5c6675",
+  onColor: "#ffffff",
+};
+
+export const CATEGORY_ICONS = {
+  lost: "alert",
+  found: "hand-heart",
+  adoption: "home-heart",
+};
+export const SPECIES_ICONS = { dog: "dog", cat: "cat", other: "paw" };
