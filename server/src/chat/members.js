@@ -21,18 +21,17 @@ export const readOnlyFlag = sql`case when posts.visibility = 'removed'
 
 export const EVENT_COLUMNS = {
   position: "integer",
-  userId: "text",
   sessionId: "text",
   channelId: "text",
 };
 
-/** A socket event with who sent it. */
-export const fromSocket = ({ data }, payload) => ({
-  ...payload,
-  userId: data.userId,
-  sessionId: data.sessionId,
-  expiresAt: data.expiresAt,
-});
+/** Adds to a socket event who sent it. */
+export function fromSocket({ data }, payload) {
+  payload.userId = data.userId;
+  payload.sessionId = data.sessionId;
+  payload.expiresAt = data.expiresAt;
+  return payload;
+}
 
 export const numbered = (events) =>
   events.map((event, position) => Object.assign(event, { position }));
@@ -42,7 +41,7 @@ export const numbered = (events) =>
  * sender stands in its conversation. Sign-in is checked here and not in a query per event.
  */
 export function selectStandings(db, eventTable) {
-  const me = sql.ref("event.userId");
+  const me = sql.ref("me.id");
   return db
     .selectFrom(eventTable.as("event"))
     .leftJoin("sessions", "sessions.id", "event.sessionId")

@@ -47,11 +47,11 @@ const loadStandings = (trx, sends, now) =>
     .select([
       "conversations.postId",
       "other.notifyMessages",
-      recentMessages(trx, sql.ref("event.userId"), now)
+      recentMessages(trx, sql.ref("me.id"), now)
         .select(sql`count(*)`.as("count"))
         .as("recentCount"),
       sql`exists (select 1 from messages
-        where "senderId" = event."userId" and "clientId" = event."clientId"
+        where "senderId" = me.id and "clientId" = event."clientId"
       )`.as("repeated"),
     ])
     .execute();

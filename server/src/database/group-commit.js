@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { Refusal } from "../plugins/errors.js";
 
-const MAX_GROUP = 1000;
+const MAX_GROUP = 5000;
 const MAX_WAITING = 50_000;
 
 /**

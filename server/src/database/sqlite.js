@@ -8,6 +8,8 @@ import {
   SqliteDriver,
 } from "kysely";
 
+const CACHE_KIB = 64 * 1024;
+
 export const sqliteFile = (dataDir) => path.join(dataDir, "database.sqlite");
 
 // Taking the write lock first lets a transaction wait for an admin command
@@ -34,6 +36,11 @@ function open(dataDir) {
   // In WAL mode anything less acknowledges commits that a power cut loses.
   database.pragma("synchronous = FULL");
   database.pragma("secure_delete = ON");
+  database.pragma(`cache_size = -${CACHE_KIB}`);
+  // A many-row statement would otherwise copy each page it changes to a temporary file.
+  database.pragma("temp_store = MEMORY");
+  // A checkpoint stops the event loop, so each is kept short.
+  database.pragma("wal_autocheckpoint = 250");
   return database;
 }
 

@@ -29,6 +29,7 @@ export function addJobQueue(app) {
   let closing = false;
   // Passes overlap, so that one that waits on a slow mail server holds up no other job.
   const passes = new Set();
+  let lookedSincePoll = false;
 
   const postpone = (job, changes) =>
     app.db.updateTable("jobs").set(changes).where("id", "=", job.id);
@@ -63,6 +64,7 @@ export function addJobQueue(app) {
 
   async function drain(names = [...kinds.keys()]) {
     while (!closing) {
+      lookedSincePoll = true;
       const due = await app.db
         .selectFrom("jobs")
         .selectAll()
@@ -121,7 +123,9 @@ export function addJobQueue(app) {
 
   app.addHook("onListen", async () => {
     timer = setInterval(() => {
-      if (passes.size < MAX_POLLING_PASSES) startPass();
+      const moving = passes.size > 0 && lookedSincePoll;
+      if (!moving && passes.size < MAX_POLLING_PASSES) startPass();
+      lookedSincePoll = false;
     }, POLL_MS);
   });
   // Before the listener closes, since a running job may still ask for its address.

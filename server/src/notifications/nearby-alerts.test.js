@@ -145,3 +145,17 @@ test("paging misses nobody: at one address, across 180° and at a pole", async (
     );
   }
 });
+
+test("a member's alerts are in their export, and go with their account", async (t) => {
+  const server = await startServer(t);
+  const member = await neighbour(server, 1);
+  const post = await publishAndAlert(server, await server.signIn());
+  const { nearbyAlerts } = (await member.get("/users/me/export")).body;
+  assert.deepEqual(nearbyAlerts, [
+    { postId: post.id, raisedAt: post.createdAt, delivered: false },
+  ]);
+
+  await member.delete("/users/me");
+  const left = server.app.db.selectFrom("nearbyAlerts").selectAll();
+  assert.deepEqual(await left.execute(), []);
+});

@@ -35,6 +35,13 @@ function closeAtExpiry(app, socket) {
   );
 }
 
+// Engine.IO spends a system call on each packet, even when several wait for one socket.
+function writeWaitingPacketsTogether(engine) {
+  const tcpOf = (client) => client.transport.socket?._socket;
+  engine.on("flush", (client) => tcpOf(client)?.cork());
+  engine.on("drain", (client) => tcpOf(client)?.uncork());
+}
+
 function addBroadcasts(app, io) {
   /** Gives a function that runs `handler(payload)` on this server and on every other. */
   app.decorate("onEveryServer", (name, handler) => {
@@ -63,6 +70,7 @@ export async function addRealtime(app) {
     cors: { origin: "*" },
   });
   if (app.settings.databaseUrl) await shareBetweenServers(app, io);
+  writeWaitingPacketsTogether(io.engine);
   addBroadcasts(app, io);
   const events = new Map();
   const overFloodLimit = createFloodGuard(app.clock);

@@ -30,7 +30,12 @@ export async function up(db) {
     .addColumn("pending", "integer", initially(1))
     .addPrimaryKeyConstraint("nearbyAlerts_key", ["userId", "postId"])
     .execute();
-  await index(db, "users", ["homeLat", "id", "homeLng", "defaultRadiusKm"])
+  await db.schema
+    .createIndex("users_alertArea")
+    .on("users")
+    .expression(
+      sql`round("homeLat"), id, "homeLat", "homeLng", "defaultRadiusKm"`,
+    )
     .where(sql.ref("notifyNearby"), "=", 1)
     .execute();
 
