@@ -51,7 +51,7 @@ function merge(lists) {
  * Returns `sampleOf(kinds)`: the sorted geohashes of a sample of those kinds of post.
  * It only guides where a search looks first, so a stale one costs time, never a post.
  */
-export function trackDensity(app) {
+export async function trackDensity(app) {
   let byKind = new Map();
   let byFilter = new Map();
   let staleAt = Infinity;
@@ -71,7 +71,7 @@ export function trackDensity(app) {
     const now = performance.now();
     staleAt = now + Math.max(SECOND, (now - started) / TIME_SHARE);
   }
-  app.addHook("onReady", resample);
+  await resample();
   app.addHook("onClose", async () => sampling);
 
   return function sampleOf(kinds) {

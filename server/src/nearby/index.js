@@ -5,8 +5,8 @@ import { addAreaWatching } from "./watchers.js";
 export { geohashOf, locationColumns } from "./cells.js";
 export { emitToWatchers } from "./watchers.js";
 
-export function nearby(app) {
-  app.decorate("findNearby", createNearbySearch(app));
+export async function nearby(app) {
+  app.decorate("findNearby", await createNearbySearch(app));
   addAreaWatching(app);
 
   app.get(

@@ -29,6 +29,7 @@ function split(cell, centre, sample) {
 
 const postsIn = ({ from, to }) => (to - from) * POSTS_PER_SAMPLE;
 
+// Counting each cell at its far edge errs wide, which makes a second round rare.
 function radiusHolding(cells, wanted) {
   let held = 0;
   const enough = cells
@@ -63,6 +64,7 @@ function toRanges(cells, scansPerRange) {
 export function planSearch(area, sample, wanted, scansPerRange) {
   let { radiusKm } = area;
   let cells = [{ ...WORLD, from: 0, to: sample.length }];
+  // Cut a cell that is large beside the circle, or crowded and near its edge.
   const isTooCoarse = (cell) =>
     cell.size > 1 &&
     (cell.farKm - cell.nearKm > radiusKm * 1.5 ||

@@ -1,4 +1,9 @@
-import { EARTH_RADIUS_KM, isoTime, MAX_PINS } from "@lost-pet-map/core";
+import {
+  distanceKm,
+  EARTH_RADIUS_KM,
+  isoTime,
+  MAX_PINS,
+} from "@lost-pet-map/core";
 import { sql } from "kysely";
 import { isPostgres } from "../database/index.js";
 import { thumbnailUrl } from "../media/index.js";
@@ -13,27 +18,22 @@ export const ON_MAP = sql`visibility = 'visible' and status <> 'resolved'`;
 
 const PIN = sql`id, posts.category, posts.species, breed, status, lat, lng, "photoUrls", "createdAt"`;
 
-export const toPin = ([
-  id,
-  category,
-  species,
-  breed,
-  status,
-  lat,
-  lng,
-  photoUrls,
-  createdAt,
-]) => ({
-  id,
-  category,
-  species,
-  breed,
-  status,
-  lat,
-  lng,
-  thumbnailUrl: thumbnailUrl(JSON.parse(photoUrls)[0]),
-  createdAt: isoTime(createdAt),
-});
+export function toPin(row, centre) {
+  const [id, category, species, breed, status, lat, lng, photoUrls, createdAt] =
+    row;
+  return {
+    id,
+    category,
+    species,
+    breed,
+    status,
+    lat,
+    lng,
+    thumbnailUrl: thumbnailUrl(JSON.parse(photoUrls)[0]),
+    createdAt: isoTime(createdAt),
+    distanceKm: distanceKm(centre, { lat, lng }),
+  };
+}
 
 // The straight line through the globe orders posts as distance does, without trigonometry.
 const square = (axis) =>
@@ -41,11 +41,11 @@ const square = (axis) =>
 const CHORD = sql`${square("x")} + ${square("y")} + ${square("z")}`;
 const chordOf = (km) => (2 * Math.sin(km / EARTH_RADIUS_KM / 2)) ** 2;
 
-export const PASSES_FILTERS = sql`
+const PASSES_FILTERS = sql`
   (${"anyDate"} = 1 or "eventDate" between ${"since"} and ${"until"})
   and "ownerId" not in (select "blockedId" from blocks where "blockerId" = ${"viewerId"})`;
 
-export const filterValues = ({ since, until, viewerId }) => ({
+const filterValues = ({ since, until, viewerId }) => ({
   anyDate: since || until ? 0 : 1,
   since: since ?? "0000-01-01",
   until: until ?? "9999-12-31",
@@ -92,7 +92,7 @@ export function prepareQueries(app) {
       ...filterValues(search),
       chord: chordOf(radiusKm),
     });
-    return rows.map(toPin);
+    return rows.map((row) => toPin(row, search));
   };
 
   return {

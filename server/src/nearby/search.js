@@ -1,12 +1,10 @@
-import { allows, MAX_PINS, selectNearby } from "@lost-pet-map/core";
+import { allows, MAX_PINS, nearestFirst } from "@lost-pet-map/core";
 import { KINDS, trackDensity } from "./density.js";
 import { planSearch } from "./plan.js";
 import { PAGE, prepareQueries } from "./queries.js";
 
 // The database's distances and the haversine's agree to well within this.
 const ROUNDING_KM = 1e-9;
-// The sample is a guess: aiming past a page makes a second round rare.
-const FIRST_AIM = PAGE * 1.2;
 
 // More digits would say nothing, and would take 200 pins past 16 KB.
 function toMillimetres(pin) {
@@ -18,8 +16,8 @@ function toMillimetres(pin) {
  * Returns `findNearby(search)`, which gives `{posts, truncated}`. It searches a small
  * circle and widens it: a full page inside a circle is proven to be the nearest.
  */
-export function createNearbySearch(app) {
-  const sampleOf = trackDensity(app);
+export async function createNearbySearch(app) {
+  const sampleOf = await trackDensity(app);
   const queries = prepareQueries(app);
 
   async function searchWithin(search, kinds, { radiusKm, ranges }) {
@@ -27,7 +25,8 @@ export function createNearbySearch(app) {
       ranges.map(({ low, high }) => [category, species, low, high]),
     );
     const read = (query, km) => query(search, scans, km + ROUNDING_KM);
-    const within = (pins) => selectNearby(pins, { ...search, radiusKm });
+    const within = (pins) =>
+      pins.filter((pin) => pin.distanceKm <= radiusKm).sort(nearestFirst);
 
     const pins = await read(queries.nearestPage, radiusKm);
     const page = within(pins);
@@ -45,7 +44,7 @@ export function createNearbySearch(app) {
         allows(search.category, category) && allows(search.species, species),
     );
     const sample = sampleOf(kinds);
-    for (let aim = FIRST_AIM; ;) {
+    for (let aim = PAGE; ;) {
       const plan = planSearch(search, sample, aim, kinds.length);
       const posts = await searchWithin(search, kinds, plan);
       const truncated = posts.length > MAX_PINS;
