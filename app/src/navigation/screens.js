@@ -2,7 +2,8 @@
 
 // form
 
-// post
+import MyPosts from "~/scenes/MyPosts";
+import PostDetail from "~/scenes/PostDetail";
 
 // chat
 
@@ -23,7 +24,18 @@ export const TABS = [
 export const SCREENS = [
   // form
 
-  // post
+  {
+    name: "PostDetail",
+    scene: PostDetail,
+    path: "posts/:postId",
+    title: "post.title",
+  },
+  {
+    name: "MyPosts",
+    scene: MyPosts,
+    path: "my-posts",
+    title: "post.mine.title",
+  },
 
   // chat
 

@@ -4,18 +4,18 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Text } from "react-native-paper";
 import { PET_COLORS, RADIUS, TOUCH_TARGET } from "~/theme";
 import IconButton from "../IconButton";
-import Photo from "../Photo";
 import Pager from "./Pager";
+import Slide from "./Slide";
 
 const SCRIM = "rgba(0, 0, 0, 0.65)";
 
-/** A post's photos, each shown whole: a crop may cut the very mark that tells a pet apart. */
-export default function PhotoCarousel({ urls, isPrivate }) {
+/** A post's `photos`: paths on the server, or refs to files that wait to be uploaded. */
+export default function PhotoCarousel({ photos, isPrivate }) {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const pager = useRef(null);
   const [turnedTo, setTurnedTo] = useState(0);
-  const total = urls.length;
+  const total = photos.length;
   const page = Math.min(turnedTo, total - 1);
 
   const arrow = (side, step, label) => (
@@ -34,27 +34,12 @@ export default function PhotoCarousel({ urls, isPrivate }) {
       style={[styles.frame, { height: Math.min(width * 0.72, height * 0.34) }]}
     >
       <Pager ref={pager} onPage={setTurnedTo}>
-        {urls.map((url, index) => (
-          <View key={url} collapsable={false} style={styles.page}>
-            {/* The thumbnail is there first on a weak signal, and then fills the margins. */}
-            <Photo
-              url={`${url}?size=thumb`}
-              isPrivate={isPrivate}
-              blurRadius={16}
-              style={StyleSheet.absoluteFill}
-            />
-            <Photo
-              url={`${url}?size=thumb`}
-              isPrivate={isPrivate}
-              contentFit="contain"
-              style={styles.whole}
-            />
-            <Photo
-              url={url}
+        {photos.map((photo, index) => (
+          <View key={photo} collapsable={false} style={styles.page}>
+            <Slide
+              photo={photo}
               isPrivate={isPrivate}
               label={t("post.photos.one", { number: index + 1, total })}
-              contentFit="contain"
-              style={styles.whole}
             />
           </View>
         ))}
@@ -75,7 +60,6 @@ export default function PhotoCarousel({ urls, isPrivate }) {
 const styles = StyleSheet.create({
   frame: { overflow: "hidden", borderRadius: RADIUS },
   page: { flex: 1, overflow: "hidden" },
-  whole: { position: "absolute", inset: 0, backgroundColor: "transparent" },
   arrow: {
     position: "absolute",
     top: "50%",

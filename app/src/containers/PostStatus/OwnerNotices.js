@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Button from "~/components/Button";
@@ -10,6 +11,7 @@ import { describeRefusal, postLane } from "~/stores/posts";
 /** What became of the owner's changes to a post: those that were refused, and those that wait. */
 export default function OwnerNotices({ post }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const online = useConnection((connection) => connection.online);
   const entries = useLane(postLane(post.id));
   const waiting = entries.filter(({ refusal }) => !refusal);
@@ -29,13 +31,29 @@ export default function OwnerNotices({ post }) {
             text={describeRefusal(refusal)}
           >
             <View style={styles.buttons}>
-              <Button
-                mode="outlined"
-                danger
-                onPress={() => discardEntry(clientId)}
-              >
-                {t("post.refused.dismiss")}
-              </Button>
+              {kind === "post-edit" ? (
+                // Dismissing it would throw away what was typed.
+                <Button
+                  mode="outlined"
+                  danger
+                  onPress={() =>
+                    navigation.navigate("PostForm", {
+                      postId: post.id,
+                      draftId: clientId,
+                    })
+                  }
+                >
+                  {t("post.refused.review")}
+                </Button>
+              ) : (
+                <Button
+                  mode="outlined"
+                  danger
+                  onPress={() => discardEntry(clientId)}
+                >
+                  {t("post.refused.dismiss")}
+                </Button>
+              )}
             </View>
           </Notice>
         ))}

@@ -10,9 +10,11 @@ const EFFECTS = {
     const step = { status, at: isoTime(createdAt), isWaiting: true };
     return { status, history: [...post.history, step] };
   },
-  "post-edit"(post, { payload: { changes } }) {
+  "post-edit"(post, { payload: { changes, photos } }) {
     const { category = post.category } = changes;
-    return STATUS_FLOW[category][post.status] ? changes : {};
+    if (!STATUS_FLOW[category][post.status]) return {};
+    // Apart from `photoUrls`, since some are still files on the device.
+    return { ...changes, ...(photos && { waitingPhotos: photos }) };
   },
   "post-delete": () => ({ isBeingDeleted: true }),
 };

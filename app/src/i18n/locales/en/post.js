@@ -11,7 +11,6 @@ export default {
   eventDate: { lost: "Last seen", found: "Found on" },
   facts: {
     category: "Category",
-    species: "Species",
     breed: "Breed",
     sex: "Sex",
     size: "Size",
@@ -143,6 +142,7 @@ export default {
     "post-edit": "Your edit was not saved",
     "post-delete": "The post was not deleted",
     dismiss: "Got it",
+    review: "Review the edit",
   },
   conflict: "Another device changed this post first, to “{{status}}”.",
   alreadyThere: "Another device had already marked this post “{{status}}”.",

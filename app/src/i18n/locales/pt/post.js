@@ -11,7 +11,6 @@ export default {
   eventDate: { lost: "Visto pela última vez", found: "Encontrado em" },
   facts: {
     category: "Categoria",
-    species: "Espécie",
     breed: "Raça",
     sex: "Sexo",
     size: "Porte",
@@ -144,6 +143,7 @@ export default {
     "post-edit": "Sua edição não foi salva",
     "post-delete": "A publicação não foi excluída",
     dismiss: "Entendi",
+    review: "Rever a edição",
   },
   conflict: "Outro aparelho alterou esta publicação antes, para “{{status}}”.",
   alreadyThere:

@@ -1,0 +1,23 @@
+import { StyleSheet } from "react-native";
+import LocalPhoto from "../LocalPhoto";
+import Photo from "../Photo";
+
+/** A photo shown whole: a crop may cut the very mark that tells a pet apart. */
+export default function Slide({ photo, isPrivate, label }) {
+  const whole = { contentFit: "contain", style: styles.whole };
+  if (!photo.startsWith("/"))
+    return <LocalPhoto photoRef={photo} label={label} {...whole} />;
+  const thumbnail = { url: `${photo}?size=thumb`, isPrivate };
+  return (
+    <>
+      {/* The thumbnail fills the margins, and stands in while a weak signal brings the photo. */}
+      <Photo {...thumbnail} blurRadius={16} style={StyleSheet.absoluteFill} />
+      <Photo {...thumbnail} {...whole} />
+      <Photo url={photo} isPrivate={isPrivate} label={label} {...whole} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  whole: { position: "absolute", inset: 0, backgroundColor: "transparent" },
+});

@@ -1,0 +1,90 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Divider, Text } from "react-native-paper";
+import Avatar from "~/components/Avatar";
+import Card from "~/components/Card";
+import { formatDate } from "~/i18n/format";
+import { themedStyles } from "~/theme";
+
+function factsOf(post, t) {
+  const choice = (name) => [
+    t(`post.facts.${name}`),
+    t(`${name}.${post[name]}`),
+  ];
+  return [
+    choice("category"),
+    [
+      t(`post.eventDate.${post.category}`),
+      post.category !== "adoption" &&
+        post.eventDate &&
+        formatDate(post.eventDate),
+    ],
+    choice("sex"),
+    choice("size"),
+    [t("post.facts.breed"), post.breed],
+    [t("post.facts.color"), post.color],
+  ].filter(([, value]) => value);
+}
+
+export default function About({ post }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const label = (text) => (
+    <Text variant="bodySmall" style={styles.label}>
+      {text}
+    </Text>
+  );
+  return (
+    <Card title={t("post.about")} testID="post-about">
+      <Text variant="bodyLarge" selectable>
+        {post.description}
+      </Text>
+      <Divider />
+      <View style={styles.facts}>
+        {factsOf(post, t).map(([name, value]) => (
+          <View key={name} accessible style={styles.fact}>
+            {label(name)}
+            <Text variant="titleSmall">{value}</Text>
+          </View>
+        ))}
+      </View>
+      {post.traits.length > 0 && (
+        <View style={styles.group}>
+          {label(t("post.facts.traits"))}
+          <View style={styles.traits}>
+            {post.traits.map((trait, index) => (
+              <Text key={index} variant="labelMedium" style={styles.trait}>
+                {trait}
+              </Text>
+            ))}
+          </View>
+        </View>
+      )}
+      <Divider />
+      <View accessible style={styles.poster}>
+        <Avatar user={post.owner} />
+        <View style={styles.name}>
+          {label(t("post.postedBy"))}
+          <Text variant="titleSmall">{post.owner.displayName}</Text>
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  facts: { flexDirection: "row", flexWrap: "wrap", rowGap: 12 },
+  fact: { width: "50%", paddingRight: 8 },
+  label: { color: colors.onSurfaceVariant },
+  group: { gap: 4 },
+  traits: { flexDirection: "row", flexWrap: "wrap", gap: 6 },
+  trait: {
+    maxWidth: "100%",
+    paddingHorizontal: 10,
+    paddingVertical: 4,
+    borderRadius: 6,
+    backgroundColor: colors.surfaceVariant,
+  },
+  poster: { flexDirection: "row", alignItems: "center", gap: 12 },
+  name: { flex: 1 },
+}));

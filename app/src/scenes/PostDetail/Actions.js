@@ -1,0 +1,95 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import Button from "~/components/Button";
+import Icon from "~/components/Icon";
+import Touchable from "~/components/Touchable";
+import { NextStepButton } from "~/containers/PostStatus";
+import { useConversations } from "~/stores/conversations";
+import { useTheme } from "~/theme";
+
+function SideAction({ icon, danger, children, ...props }) {
+  const { colors } = useTheme();
+  const color = danger ? colors.error : colors.primary;
+  return (
+    <Touchable role="button" style={styles.side} {...props}>
+      <Icon name={icon} color={color} />
+      <Text variant="labelMedium" maxFontSizeMultiplier={1.5} style={{ color }}>
+        {children}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function OwnerActions({ post, onOpen }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <>
+      <NextStepButton post={post} onPress={() => onOpen("nextStep")} />
+      <View style={styles.row}>
+        {post.visibility !== "removed" && (
+          <>
+            <SideAction
+              icon="pencil-outline"
+              onPress={() =>
+                navigation.navigate("PostForm", { postId: post.id })
+              }
+            >
+              {t("post.actions.edit")}
+            </SideAction>
+            <SideAction icon="swap-horizontal" onPress={() => onOpen("status")}>
+              {t("post.actions.changeStatus")}
+            </SideAction>
+          </>
+        )}
+        <SideAction
+          danger
+          icon="trash-can-outline"
+          onPress={() => onOpen("delete")}
+        >
+          {t("post.actions.delete")}
+        </SideAction>
+      </View>
+    </>
+  );
+}
+
+export function VisitorActions({ post, onOpen }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const hasChat = useConversations(({ byId }) =>
+    Object.values(byId).some(({ postId }) => postId === post.id),
+  );
+  return (
+    <View style={styles.row}>
+      <SideAction icon="flag-outline" onPress={() => onOpen("report")}>
+        {t("post.actions.report")}
+      </SideAction>
+      <SideAction icon="share-variant" onPress={() => onOpen("share")}>
+        {t("post.actions.share")}
+      </SideAction>
+      {(post.status !== "resolved" || hasChat) && (
+        <Button
+          icon="chat"
+          style={styles.main}
+          onPress={() => navigation.navigate("Chat", { postId: post.id })}
+        >
+          {t("post.actions.message")}
+        </Button>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+  side: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: 4,
+  },
+  main: { flexGrow: 6 },
+});

@@ -1,0 +1,114 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+import Button from "~/components/Button";
+import EmptyState from "~/components/EmptyState";
+import Loading from "~/components/Loading";
+import Page from "~/components/Page";
+import PhotoCarousel from "~/components/PhotoCarousel";
+import { DeleteSheet, StatusSheet } from "~/containers/PostStatus";
+import ShareSheet from "~/containers/ShareSheet";
+import usePost from "~/hooks/usePost";
+import { canHaveMatches, isOwn, loadPost, useDisowned } from "~/stores/posts";
+import About from "./About";
+import { OwnerActions, VisitorActions } from "./Actions";
+import Banners from "./Banners";
+import Matches from "./Matches";
+import Place from "./Place";
+import ReportSheet from "./ReportSheet";
+import StatusCard from "./StatusCard";
+import Summary from "./Summary";
+import usePreview from "./usePreview";
+
+function Unavailable({ postId, failure, navigation }) {
+  const { t } = useTranslation();
+  return failure === "not_found" ? (
+    <EmptyState
+      testID="post-gone"
+      icon="map-marker-off-outline"
+      text={t("post.gone")}
+    >
+      <Button onPress={() => navigation.popTo("Tabs", { screen: "Map" })}>
+        {t("post.openMap")}
+      </Button>
+    </EmptyState>
+  ) : (
+    <EmptyState icon="cloud-off-outline" text={t("post.notLoaded")}>
+      <Button mode="outlined" onPress={() => loadPost(postId)}>
+        {t("common.retry")}
+      </Button>
+    </EmptyState>
+  );
+}
+
+function Detail({ postId, justPublished, navigation }) {
+  const { post, failure } = usePost(postId);
+  const preview = usePreview(postId);
+  const isDisowned = useDisowned((disowned) => disowned[postId]);
+  const [sheet, setSheet] = useState(null);
+
+  const shown = post ?? (failure === "not_found" ? null : preview);
+  const isMine = Boolean(post && isOwn(post));
+  const closing = { onDismiss: () => setSheet(null) };
+
+  function actions() {
+    if (!shown) return null;
+    if (!isMine) {
+      const isPublic = (shown.visibility ?? "visible") === "visible";
+      return isPublic && <VisitorActions post={shown} onOpen={setSheet} />;
+    }
+    if (isDisowned || post.isBeingDeleted) return null;
+    return <OwnerActions post={post} onOpen={setSheet} />;
+  }
+
+  return (
+    <>
+      <Page testID="post-detail" footer={actions()}>
+        {shown && (
+          <>
+            <Banners
+              post={shown}
+              isMine={isMine}
+              justPublished={justPublished}
+              onShare={() => setSheet("share")}
+            />
+            <PhotoCarousel
+              photos={shown.waitingPhotos ?? shown.photoUrls}
+              isPrivate={post && post.visibility !== "visible"}
+            />
+            <Summary post={shown} />
+          </>
+        )}
+        {isMine && <StatusCard post={post} />}
+        {isMine && canHaveMatches(post) && <Matches post={post} />}
+        {post && <About post={post} />}
+        {!post && !failure && <Loading />}
+        {!post && failure && (
+          <Unavailable
+            postId={postId}
+            failure={failure}
+            navigation={navigation}
+          />
+        )}
+        {shown && <Place post={shown} />}
+      </Page>
+      {/* It outlives the post, which this very report may hide. */}
+      {sheet === "report" && <ReportSheet postId={postId} {...closing} />}
+      {shown && sheet === "share" && <ShareSheet post={shown} {...closing} />}
+      {post && (sheet === "nextStep" || sheet === "status") && (
+        <StatusSheet post={post} offersAll={sheet === "status"} {...closing} />
+      )}
+      {post && sheet === "delete" && (
+        <DeleteSheet
+          post={post}
+          onDeleted={() => navigation.goBack()}
+          {...closing}
+        />
+      )}
+    </>
+  );
+}
+
+/** A link can turn this screen to another post, which must start with no sheet open. */
+export default function PostDetail({ route: { params }, navigation }) {
+  return <Detail key={params.postId} {...params} navigation={navigation} />;
+}
