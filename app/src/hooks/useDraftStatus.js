@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { describeError, formatDateTime } from "~/i18n/format";
 import { useConnection } from "~/network/connection";
 import { useOutbox } from "~/outbox";
-import { useDraftProgress } from "~/stores/drafts";
+import { useDraftProgress } from "~/stores/publishing";
 
 const ICONS = {
   unfinished: "pencil-outline",

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Icon from "~/components/Icon";
+import useInterruptedForm from "~/hooks/useInterruptedForm";
 import { STRONG, useTheme } from "~/theme";
 import Header from "./Header";
 import { TABS } from "./screens";
@@ -13,6 +14,7 @@ export default function Tabs() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  useInterruptedForm();
   return (
     <Tab.Navigator
       screenOptions={{

@@ -1,6 +1,6 @@
 // map
 
-// form
+import PostForm from "~/scenes/PostForm";
 
 import MyPosts from "~/scenes/MyPosts";
 import PostDetail from "~/scenes/PostDetail";
@@ -13,7 +13,7 @@ import Profile from "~/scenes/Profile";
 export const TABS = [
   // Map, List
 
-  // NewPost
+  { name: "NewPost", opens: "PostForm", icon: "plus-circle" },
 
   // Chats
 
@@ -22,7 +22,7 @@ export const TABS = [
 
 /** The screens that open over the tabs. `title` is a translation key. */
 export const SCREENS = [
-  // form
+  { name: "PostForm", scene: PostForm, path: "compose" },
 
   {
     name: "PostDetail",

@@ -65,7 +65,3 @@ export async function discardDraft(id) {
   await discardEntry(id);
   await forgetDraft(id);
 }
-
-/** How far the photos of each draft that is being sent have got, from 0 to 1, by its id. */
-export const useDraftProgress = create(() => ({}));
-bindToAccount(useDraftProgress);

@@ -1,0 +1,9 @@
+import { Text } from "react-native-paper";
+
+export default function StepTitle({ children }) {
+  return (
+    <Text variant="titleLarge" role="heading">
+      {children}
+    </Text>
+  );
+}

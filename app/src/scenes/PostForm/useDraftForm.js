@@ -1,0 +1,75 @@
+import { useCallback, useEffect, useState } from "react";
+import useSchemaForm from "~/hooks/useSchemaForm";
+import { openAccountId } from "~/storage/account";
+import { valuesOf } from "~/stores/draftContent";
+import { findDraft, saveDraft } from "~/stores/drafts";
+import { blankValues, formRules, formSchema } from "./steps";
+
+function openingDraft(id, post) {
+  const stored = findDraft(id);
+  if (stored) return { ...stored, isResumed: true };
+  if (!post) return { step: 0, values: blankValues() };
+  const base = valuesOf(post);
+  // An adoption post has no date, and needs one if its category changes.
+  const eventDate = base.eventDate ?? blankValues().eventDate;
+  return {
+    step: 0,
+    postId: post.id,
+    base,
+    values: { ...blankValues(), ...base, eventDate },
+  };
+}
+
+/** The form and its step, stored as a draft at each change. `save(more)` resolves once stored. */
+export default function useDraftForm(id, post) {
+  const [opening] = useState(() => openingDraft(id, post));
+  const [userId] = useState(openAccountId);
+  const [step, setStep] = useState(opening.step);
+  const [saveFailed, setSaveFailed] = useState(false);
+  const form = useSchemaForm(formSchema, {
+    ...formRules(),
+    defaultValues: opening.values,
+  });
+  const { getValues, subscribe } = form;
+
+  const save = useCallback(
+    async (more) => {
+      // The picker can answer after the session has ended.
+      if (userId !== openAccountId()) return;
+      const { postId, base } = opening;
+      const values = { ...getValues() };
+      try {
+        await saveDraft({ id, postId, base, values, step, ...more });
+        setSaveFailed(false);
+      } catch {
+        setSaveFailed(true);
+      }
+    },
+    [getValues, id, opening, step, userId],
+  );
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback({ values }) {
+          const stored = findDraft(id)?.values ?? opening.values;
+          if (JSON.stringify(values) !== JSON.stringify(stored)) save();
+        },
+      }),
+    [subscribe, save, id, opening],
+  );
+
+  return {
+    form,
+    step,
+    save,
+    saveFailed,
+    isResumed: Boolean(opening.isResumed),
+    openingStep: opening.step,
+    goTo(next) {
+      setStep(next);
+      if (findDraft(id)) save({ step: next });
+    },
+  };
+}

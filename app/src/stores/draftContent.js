@@ -1,0 +1,50 @@
+import { needsEventDate, postFields } from "@lost-pet-map/core";
+
+const FIELDS = Object.keys(postFields);
+
+/** The part of a Post that its owner wrote. */
+export const valuesOf = (post) =>
+  Object.fromEntries(FIELDS.map((name) => [name, post[name]]));
+
+export const isSameTrait = (a, b) => a.toLowerCase() === b.toLowerCase();
+
+export function withTrait(traits, typed = "") {
+  const trait = typed.trim();
+  const fits = trait && traits.length < postFields.traits.maxItems;
+  return fits && !traits.some((one) => isSameTrait(one, trait))
+    ? [...traits, trait]
+    : traits;
+}
+
+function tidied(values) {
+  const tidy = (value) => (typeof value === "string" ? value.trim() : value);
+  return {
+    ...Object.fromEntries(FIELDS.map((name) => [name, tidy(values[name])])),
+    traits: withTrait(values.traits, values.typedTrait),
+    eventDate: needsEventDate(values.category) ? values.eventDate : null,
+  };
+}
+
+/**
+ * What a draft has to tell the server: all of a new post, and of an edit only what changed,
+ * so that it undoes nothing that was changed on another device. `maybeSent` names the fields
+ * of an earlier try, which may have arrived.
+ */
+export function changesOf({ values, base, maybeSent = [] }) {
+  const content = tidied(values);
+  if (!base) return content;
+  return Object.fromEntries(
+    Object.entries(content).filter(
+      ([name, value]) =>
+        maybeSent.includes(name) ||
+        JSON.stringify(value) !== JSON.stringify(base[name]),
+    ),
+  );
+}
+
+/** Whether a draft holds anything that its author would miss. */
+export function isWorthKeeping(draft) {
+  if (draft.base) return Object.keys(changesOf(draft)).length > 0;
+  const { photoUrls, description } = draft.values;
+  return photoUrls.length > 0 || description.trim() !== "";
+}

@@ -1,0 +1,133 @@
+import { create } from "zustand";
+import { showToast } from "~/components/Toasts";
+import i18n from "~/i18n";
+import { describeError } from "~/i18n/format";
+import { createSignal } from "~/lib/signal";
+import { api } from "~/network/api";
+import { defineWrite, discardEntry, enqueue, findEntry } from "~/outbox";
+import { uploadPhoto } from "~/photos";
+import { bindToAccount } from "~/storage/account";
+import { changesOf } from "./draftContent";
+import { findDraft, forgetDraft, isLocalPhoto, saveDraft } from "./drafts";
+import { postLane, rememberPost } from "./posts";
+import { revealPost } from "./search";
+
+/** How far the photos of each draft that is being sent have got, from 0 to 1, by its id. */
+export const useDraftProgress = create(() => ({}));
+bindToAccount(useDraftProgress);
+
+/** The server has taken a draft: `(draftId, post)`. */
+export const draftSent = createSignal();
+
+/** Hands a stored draft to the outbox. Its id is the clientId, so it publishes once. */
+export async function submitDraft(id) {
+  const draft = findDraft(id);
+  const { postId, uploads = {}, maybeSent } = draft;
+  const { photoUrls: photos, ...changes } = changesOf(draft);
+  await saveDraft({ id, isSubmitted: true });
+  await enqueue({
+    clientId: id,
+    kind: postId ? "post-edit" : "post-publish",
+    // A lane each, so that one alert's stuck photo does not hold back the next alert.
+    lane: postId ? postLane(postId) : `draft:${id}`,
+    payload: {
+      postId,
+      changes,
+      photos,
+      uploads,
+      isRevised: Boolean(maybeSent),
+    },
+  });
+}
+
+/** Takes a draft back from the outbox, to change it. The photos already sent stay sent. */
+export async function withdrawDraft(id, step) {
+  const entry = findEntry(id);
+  if (!entry) return;
+  await saveDraft({
+    id,
+    step,
+    isSubmitted: false,
+    uploads: entry.payload.uploads,
+    maybeSent: Object.keys(changesOf(findDraft(id))),
+  });
+  await discardEntry(id);
+}
+
+async function uploadPhotos(clientId, photos, sentBefore, keep) {
+  const uploads = { ...sentBefore };
+  const local = photos.filter(isLocalPhoto);
+  for (const [index, ref] of local.entries()) {
+    const onProgress = (share) =>
+      useDraftProgress.setState({ [clientId]: (index + share) / local.length });
+    if (!uploads[ref]) {
+      onProgress(0);
+      uploads[ref] = await uploadPhoto(ref, { onProgress });
+      await keep({ uploads: { ...uploads } });
+    }
+    onProgress(1);
+  }
+  return photos.map((photo) => uploads[photo] ?? photo);
+}
+
+/** Uploads what is missing, then gives the content to `write` and keeps the post it answers. */
+async function sendContent({ clientId, payload }, keep, write) {
+  const { changes, photos, uploads } = payload;
+  const sendWith = async (sentBefore) =>
+    write({
+      ...changes,
+      photoUrls:
+        photos && (await uploadPhotos(clientId, photos, sentBefore, keep)),
+    });
+
+  const post = await sendWith(uploads).catch(async (error) => {
+    if (error.code !== "invalid_photo" || Object.keys(uploads).length === 0)
+      throw error;
+    // The server deletes an upload that stays unused for a week.
+    await keep({ uploads: {} });
+    return sendWith({});
+  });
+  await rememberPost(post);
+  draftSent.emit(clientId, post);
+  return post;
+}
+
+const patchPost = (id, content) =>
+  api.patch(`/posts/${encodeURIComponent(id)}`, content);
+
+const draftWrite = (words, send) => ({
+  send: (entry, keep) =>
+    send(entry, keep).catch((error) => {
+      // The post was deleted on another device, so nothing is left to do.
+      if (error.code !== "not_found") throw error;
+      showToast(describeError(error));
+    }),
+  onRefused: (_entry, error) =>
+    showToast(i18n.t(`${words}.refused`, { reason: describeError(error) })),
+  async cleanUp({ clientId }) {
+    if (findDraft(clientId)?.isSubmitted) await forgetDraft(clientId);
+  },
+});
+
+defineWrite(
+  "post-publish",
+  draftWrite("form.postState", async (entry, keep) => {
+    const post = await sendContent(entry, keep, async (content) => {
+      const { clientId, payload } = entry;
+      const first = await api.post("/posts", { ...content, clientId });
+      // If an earlier try arrived unanswered, that is the post that came back.
+      return payload.isRevised ? patchPost(first.id, content) : first;
+    });
+    revealPost(post);
+    showToast(i18n.t("form.published"));
+  }),
+);
+
+defineWrite(
+  "post-edit",
+  draftWrite("form.editState", (entry, keep) =>
+    sendContent(entry, keep, (content) =>
+      patchPost(entry.payload.postId, content),
+    ),
+  ),
+);

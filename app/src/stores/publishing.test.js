@@ -1,0 +1,171 @@
+import { emptyCacheAndMoveApp, keptPhotosOf } from "~/testing/photoDevice";
+import { api } from "~/network/api";
+import { useConnection } from "~/network/connection";
+import ServerError from "~/network/ServerError";
+import { findEntry, flushOutbox, useOutbox } from "~/outbox";
+import { pickPhotos } from "~/photos";
+import { closeAccount } from "~/storage/account";
+import { storeDraft } from "~/testing/drafts";
+import { createMember } from "~/testing/members";
+import { until } from "~/testing/until";
+import { valuesOf } from "./draftContent";
+import { discardDraft, findDraft, hasUnsentDrafts, saveDraft } from "./drafts";
+import { withPendingChanges } from "./posts";
+import { submitDraft, withdrawDraft } from "./publishing";
+import { beginSession, restoreSession } from "./session";
+
+const real = { ...api };
+let member, answered;
+
+/** Lets `fault(url)` cut a write off "before" it leaves, or "after" it has arrived. */
+function breakLink(fault) {
+  for (const method of ["post", "patch"]) {
+    api[method] = async (url, ...rest) => {
+      const when = fault(url);
+      if (when === "before") throw new ServerError({ code: "offline" });
+      const answer = await real[method](url, ...rest);
+      answered.push({ url, body: rest[0] });
+      if (when === "after") throw new ServerError({ code: "offline" });
+      return answer;
+    };
+  }
+}
+
+const callsTo = (url) => answered.filter((call) => call.url === url);
+const ownPosts = async () =>
+  (await member.http.get("/users/me/posts")).data.posts;
+const change = (id, values) =>
+  saveDraft({ id, values: { ...findDraft(id).values, ...values } });
+
+async function allSent() {
+  breakLink(() => null);
+  flushOutbox();
+  await until(() => expect(hasUnsentDrafts()).toBe(false));
+  return ownPosts();
+}
+
+async function restart() {
+  closeAccount();
+  await restoreSession();
+}
+
+async function beginEdit(photos) {
+  await submitDraft(await storeDraft({ photos }));
+  const [post] = await allSent();
+  const base = valuesOf(post);
+  await saveDraft({ id: "edit", postId: post.id, base, values: base });
+  return post;
+}
+
+beforeEach(async () => {
+  answered = [];
+  breakLink(() => null);
+  await beginSession((member = await createMember()));
+});
+
+test("with the cache emptied and the app moved, queued drafts still publish (WordPress-iOS#12060)", async () => {
+  breakLink(() => "before");
+  await submitDraft(await storeDraft({ photos: 2, typedTrait: " Limps " }));
+  await submitDraft(await storeDraft({ category: "adoption" }));
+  emptyCacheAndMoveApp();
+  await restart();
+
+  const posts = await allSent();
+  expect(posts).toHaveLength(2);
+  expect(posts.find(({ category }) => category === "lost")).toMatchObject({
+    eventDate: "2024-01-05",
+    traits: ["Limps"],
+    photoUrls: [expect.any(String), expect.any(String)],
+  });
+  await until(() => expect(keptPhotosOf(member.user)).toEqual([]));
+});
+
+test("the device says offline but the server answers: it publishes (react-native-netinfo#326)", async () => {
+  const id = await storeDraft();
+  useConnection.setState({ online: false });
+  await submitDraft(id);
+  await until(async () => expect(await ownPosts()).toHaveLength(1));
+});
+
+test("a failed upload keeps the photos already sent, through a restart", async () => {
+  breakLink(() => callsTo("/media").length === 2 && "before");
+  const id = await storeDraft({ photos: 3 });
+  await submitDraft(id);
+  const sent = () => Object.values(findEntry(id).payload.uploads);
+  await until(() => expect(sent()).toHaveLength(2));
+  const firstTwo = sent();
+  await restart();
+
+  const [post] = await allSent();
+  expect(post.photoUrls.slice(0, 2)).toEqual(firstTwo);
+  expect(callsTo("/media")).toHaveLength(3);
+});
+
+test("a post whose answer was lost publishes once, with what was changed since", async () => {
+  breakLink((url) => url === "/posts" && "after");
+  const id = await storeDraft();
+  await submitDraft(id);
+  await until(() => expect(callsTo("/posts")).not.toEqual([]));
+  await withdrawDraft(id, 0);
+  await change(id, { color: "black" });
+  await submitDraft(id);
+
+  expect(await allSent()).toMatchObject([{ color: "black" }]);
+  expect(callsTo("/media")).toHaveLength(1);
+});
+
+test("a refused draft is kept, and publishes once corrected", async () => {
+  const id = await storeDraft({ eventDate: "2999-01-01" });
+  await submitDraft(id);
+  await until(() => expect(findEntry(id).refusal.field).toBe("eventDate"));
+  await withdrawDraft(id, 2);
+  await change(id, { eventDate: "2024-02-29" });
+  await submitDraft(id);
+  expect(await allSent()).toMatchObject([{ eventDate: "2024-02-29" }]);
+});
+
+test("a draft discarded during its upload is not published, and leaves no photo", async () => {
+  const id = await storeDraft();
+  breakLink((url) => void (url === "/media" && discardDraft(id)));
+  await submitDraft(id);
+  await until(() => expect(callsTo("/media")).toHaveLength(1));
+  breakLink(() => null);
+  await submitDraft(await storeDraft({ color: "the next one" }));
+  expect(await allSent()).toMatchObject([{ color: "the next one" }]);
+  await until(() => expect(keptPhotosOf(member.user)).toEqual([]));
+});
+
+test("an edit shows while it waits, and sends only what changed", async () => {
+  const post = await beginEdit(2);
+  await member.http.patch(`/posts/${post.id}`, { color: "set elsewhere" });
+  const [added] = await pickPhotos("camera");
+  await change("edit", {
+    breed: "Beagle ",
+    photoUrls: [added, post.photoUrls[1]],
+  });
+  breakLink(() => "before");
+  await submitDraft("edit");
+  expect(withPendingChanges(post, useOutbox.getState().entries)).toMatchObject({
+    breed: "Beagle",
+    isWaiting: true,
+  });
+
+  const [edited] = await allSent();
+  expect(edited.color).toBe("set elsewhere");
+  expect(edited.photoUrls[1]).toBe(post.photoUrls[1]);
+  expect(callsTo(`/posts/${post.id}`).map(({ body }) => body)).toEqual([
+    { breed: "Beagle", photoUrls: edited.photoUrls },
+  ]);
+});
+
+test("an edit that arrived unanswered can still be undone", async () => {
+  const post = await beginEdit(1);
+  await change("edit", { size: "large" });
+  breakLink(() => "after");
+  await submitDraft("edit");
+  await until(() => expect(callsTo(`/posts/${post.id}`)).not.toEqual([]));
+  await withdrawDraft("edit", 0);
+  await change("edit", { size: post.size });
+  await submitDraft("edit");
+  expect(await allSent()).toMatchObject([{ size: post.size }]);
+});
