@@ -1,6 +1,7 @@
 import { AccessibilityInfo, View } from "react-native";
 import { Text } from "react-native-paper";
 import { Toast, ToastProvider } from "react-native-toast-notifications";
+import { describeError } from "~/i18n/format";
 import { RADIUS, themedStyles } from "~/theme";
 
 /** Says something briefly, from a screen or a store. */
@@ -8,6 +9,8 @@ export function showToast(text) {
   Toast?.show(text);
   AccessibilityInfo.announceForAccessibility(text);
 }
+
+export const showFailure = (error) => showToast(describeError(error));
 
 function ToastBody({ text }) {
   const styles = useStyles();

@@ -4,7 +4,12 @@ import Sheet from "~/components/Sheet";
 import PhotoSourceButtons from "./PhotoSourceButtons";
 
 /** Asks where photos come from. It gives their refs to `onPicked`, then dismisses itself. */
-export default function PhotoSourceSheet({ limit = 1, onPicked, onDismiss }) {
+export default function PhotoSourceSheet({
+  limit = 1,
+  onPicked,
+  onDismiss,
+  children,
+}) {
   const { t } = useTranslation();
   return (
     <Sheet
@@ -19,6 +24,7 @@ export default function PhotoSourceSheet({ limit = 1, onPicked, onDismiss }) {
           onDismiss();
         }}
       />
+      {children}
       <Button mode="text" onPress={onDismiss}>
         {t("common.cancel")}
       </Button>

@@ -7,6 +7,9 @@ import PostDetail from "~/scenes/PostDetail";
 
 // chat
 
+import AlertArea from "~/scenes/AlertArea";
+import BlockedUsers from "~/scenes/BlockedUsers";
+import ModerationQueue from "~/scenes/ModerationQueue";
 import Profile from "~/scenes/Profile";
 
 /** The bottom tabs, in order. One that `opens` a screen is a button, with no scene of its own. */
@@ -39,5 +42,22 @@ export const SCREENS = [
 
   // chat
 
-  // profile
+  {
+    name: "AlertArea",
+    scene: AlertArea,
+    path: "alert-area",
+    title: "profile.alertArea.title",
+  },
+  {
+    name: "BlockedUsers",
+    scene: BlockedUsers,
+    path: "blocked-users",
+    title: "profile.blocked.title",
+  },
+  {
+    name: "ModerationQueue",
+    scene: ModerationQueue,
+    path: "moderation",
+    title: "profile.moderation.title",
+  },
 ];

@@ -1,21 +1,52 @@
 import { useTranslation } from "react-i18next";
-import Avatar from "~/components/Avatar";
-import Button from "~/components/Button";
+import { StyleSheet } from "react-native";
+import { Text } from "react-native-paper";
 import Card from "~/components/Card";
 import Page from "~/components/Page";
-import { signOut, useUser } from "~/stores/session";
+import { useUser } from "~/stores/session";
+import Account from "./Account";
+import DefaultDistance from "./DefaultDistance";
+import Identity from "./Identity";
+import Language from "./Language";
+import LinkRow from "./LinkRow";
+import Notifications from "./Notifications";
+import UnsentChanges from "./UnsentChanges";
 
-export default function Profile() {
+export default function Profile({ navigation }) {
   const { t } = useTranslation();
   const { user } = useUser();
+  if (!user) return null;
   return (
     <Page>
-      <Card title={user.displayName}>
-        <Avatar user={user} size={72} />
+      <Identity user={user} />
+      <Card style={styles.links}>
+        <LinkRow
+          testID="open-my-posts"
+          icon="paw"
+          label={t("profile.myPosts")}
+          onPress={() => navigation.navigate("MyPosts")}
+        />
+        {user.role === "moderator" && (
+          <LinkRow
+            icon="shield-check-outline"
+            label={t("profile.moderation.title")}
+            onPress={() => navigation.navigate("ModerationQueue")}
+          />
+        )}
       </Card>
-      <Button mode="outlined" onPress={signOut}>
-        {t("common.signOut")}
-      </Button>
+      <UnsentChanges />
+      <DefaultDistance radiusKm={user.defaultRadiusKm} />
+      <Notifications user={user} />
+      <Language />
+      <Account />
+      <Text variant="bodySmall" style={styles.credits}>
+        {t("profile.credits")}
+      </Text>
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  links: { gap: 0, paddingVertical: 4 },
+  credits: { padding: 12, textAlign: "center" },
+});

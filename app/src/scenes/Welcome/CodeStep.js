@@ -9,12 +9,12 @@ import { api } from "~/network/api";
 import { useServerConfig } from "~/stores/serverConfig";
 import { beginSession } from "~/stores/session";
 import { requestCode } from "./requestCode";
-import useStepForm from "./useStepForm";
+import useFieldForm from "~/hooks/useFieldForm";
 
 export default function CodeStep({ email, onBack }) {
   const { t } = useTranslation();
   const standIn = useServerConfig((config) => config.signInStandIn);
-  const { control, busy, submit, showError } = useStepForm(
+  const { control, busy, submit, showError } = useFieldForm(
     codeVerifySchema,
     "code",
     {

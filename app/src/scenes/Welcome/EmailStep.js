@@ -3,11 +3,11 @@ import { useTranslation } from "react-i18next";
 import Button from "~/components/Button";
 import TextField from "~/components/TextField";
 import { requestCode } from "./requestCode";
-import useStepForm from "./useStepForm";
+import useFieldForm from "~/hooks/useFieldForm";
 
 export default function EmailStep({ email, onSent }) {
   const { t } = useTranslation();
-  const { control, busy, submit } = useStepForm(
+  const { control, busy, submit } = useFieldForm(
     codeRequestSchema,
     "email",
     {

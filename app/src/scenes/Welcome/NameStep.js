@@ -5,11 +5,11 @@ import Button from "~/components/Button";
 import TextField from "~/components/TextField";
 import { api } from "~/network/api";
 import { setUser, signOut } from "~/stores/session";
-import useStepForm from "./useStepForm";
+import useFieldForm from "~/hooks/useFieldForm";
 
 export default function NameStep() {
   const { t, i18n } = useTranslation();
-  const { control, busy, submit } = useStepForm(
+  const { control, busy, submit } = useFieldForm(
     displayNameSchema,
     "displayName",
     { defaultValues: { displayName: "" } },

@@ -6,7 +6,7 @@ export default {
   waiting: "Saved on this device. It is sent when the connection returns.",
   refused: "A change was not saved",
   distance: {
-    title: "Default distance",
+    title: "Default distance: {{distance}}",
     hint: "The map starts at this distance, and nearby alerts reach this far.",
   },
   notifications: {
@@ -57,14 +57,7 @@ export default {
   moderation: {
     title: "Moderation queue",
     empty: "No posts are waiting for review.",
-    postedBy: "{{name}} · {{area}}",
-    open: "Open the post by {{name}}",
-    reasons: {
-      scam: "Scam",
-      suspicious: "Suspicious",
-      inappropriate: "Inappropriate",
-      other: "Other",
-    },
+    checkAgain: "Check again",
     restore: {
       action: "Restore",
       title: "Restore this post?",

@@ -6,7 +6,7 @@ export default {
   waiting: "Salvo neste aparelho. Será enviado quando a conexão voltar.",
   refused: "Uma alteração não foi salva",
   distance: {
-    title: "Distância padrão",
+    title: "Distância padrão: {{distance}}",
     hint: "O mapa começa nesta distância, e os avisos de pets próximos vão até ela.",
   },
   notifications: {
@@ -57,14 +57,7 @@ export default {
   moderation: {
     title: "Fila de moderação",
     empty: "Nenhuma publicação aguarda revisão.",
-    postedBy: "{{name}} · {{area}}",
-    open: "Abrir a publicação de {{name}}",
-    reasons: {
-      scam: "Golpe",
-      suspicious: "Suspeito",
-      inappropriate: "Impróprio",
-      other: "Outro",
-    },
+    checkAgain: "Verificar de novo",
     restore: {
       action: "Restaurar",
       title: "Restaurar esta publicação?",

@@ -1,8 +1,8 @@
-import useSchemaForm from "~/hooks/useSchemaForm";
+import useSchemaForm from "./useSchemaForm";
 import { describeError } from "~/i18n/format";
 
-/** A step's form, whose one field `name` also shows why the server refused it. */
-export default function useStepForm(schema, name, options, send) {
+/** A form whose one field, `name`, also shows why `send` failed. */
+export default function useFieldForm(schema, name, options, send) {
   const form = useSchemaForm(schema, { mode: "onSubmit", ...options });
   const showError = (error) =>
     form.setError(name, { message: describeError(error) });

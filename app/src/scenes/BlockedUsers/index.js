@@ -1,0 +1,68 @@
+import { FlashList } from "@shopify/flash-list";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { Text } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import Avatar from "~/components/Avatar";
+import Button from "~/components/Button";
+import Card from "~/components/Card";
+import EmptyState from "~/components/EmptyState";
+import { showFailure, showToast } from "~/components/Toasts";
+import { unblockUser, useBlockedUsers } from "~/stores/blocks";
+
+function BlockedUser({ user }) {
+  const { t } = useTranslation();
+  const name = user.displayName;
+  const unblock = () =>
+    unblockUser(user.id).then(
+      () => showToast(t("profile.blocked.unblocked", { name })),
+      showFailure,
+    );
+  return (
+    <Card style={styles.row}>
+      <Avatar user={user} />
+      <Text variant="bodyLarge" style={styles.name}>
+        {name}
+      </Text>
+      <Button
+        mode="outlined"
+        aria-label={t("profile.blocked.unblockName", { name })}
+        onPress={unblock}
+      >
+        {t("profile.blocked.unblock")}
+      </Button>
+    </Card>
+  );
+}
+
+export default function BlockedUsers() {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const users = useBlockedUsers();
+  if (users.length === 0)
+    return (
+      <EmptyState
+        icon="account-check-outline"
+        text={t("profile.blocked.empty")}
+      />
+    );
+  return (
+    <FlashList
+      data={users}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <BlockedUser user={item} />}
+      contentContainerStyle={{ padding: 12, paddingBottom: insets.bottom }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    marginBottom: 12,
+    padding: 12,
+  },
+  name: { flex: 1, minWidth: 96 },
+});

@@ -1,0 +1,35 @@
+import { LANGUAGES } from "@lost-pet-map/core";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import Card from "~/components/Card";
+import Chip from "~/components/Chip";
+import { showFailure } from "~/components/Toasts";
+import { changeLanguage } from "~/stores/profile";
+
+// Each in its own language, for someone who cannot read the present one.
+const NAMES = { pt: "Português", en: "English" };
+
+export default function Language() {
+  const { t, i18n } = useTranslation();
+  const title = t("profile.language");
+  return (
+    <Card title={title}>
+      <View role="radiogroup" aria-label={title} style={styles.choices}>
+        {LANGUAGES.map((language) => (
+          <Chip
+            key={language}
+            role="radio"
+            label={NAMES[language]}
+            icon={language === i18n.language ? "check" : undefined}
+            selected={language === i18n.language}
+            onPress={() => changeLanguage(language).catch(showFailure)}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  choices: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+});

@@ -1,0 +1,69 @@
+import { useShallow } from "zustand/react/shallow";
+import { chooseLanguage } from "~/i18n";
+import { api } from "~/network/api";
+import { defineWrite, enqueue, useOutbox } from "~/outbox";
+import { discardPhoto, uploadPhoto } from "~/photos";
+import { saveJsonFile } from "~/sharing/saveJsonFile";
+import { hasUnsentDrafts } from "./drafts";
+import { PROFILE_WRITE, setUser } from "./session";
+
+// A lane of its own, so that a slow upload holds up no setting.
+const AVATAR_LANE = "avatar";
+
+/** `useUser` shows the changes as soon as they are stored on the device. */
+export const changeProfile = (changes) =>
+  enqueue({ kind: PROFILE_WRITE, lane: PROFILE_WRITE, payload: { changes } });
+
+/** Takes a ref from `pickPhotos`, or null for no avatar. */
+export const changeAvatar = (photoRef) =>
+  enqueue({
+    kind: PROFILE_WRITE,
+    lane: AVATAR_LANE,
+    payload: { photoRef, changes: { avatarUrl: null } },
+  });
+
+/** The app speaks it at once; the server needs it for e-mails. */
+export const changeLanguage = (language) =>
+  Promise.all([chooseLanguage(language), changeProfile({ language })]);
+
+export const alertAreaOf = (user) =>
+  user?.homeLat == null ? null : { lat: user.homeLat, lng: user.homeLng };
+
+/** The changes that the server has not taken, refused ones included. */
+export const useProfileWrites = () =>
+  useOutbox(
+    useShallow(({ entries }) =>
+      entries.filter(({ kind }) => kind === PROFILE_WRITE),
+    ),
+  );
+
+/** The ref of a new avatar that is still on its way. */
+export const useUnsentAvatar = () =>
+  useProfileWrites().findLast(
+    ({ lane, refusal }) => lane === AVATAR_LANE && !refusal,
+  )?.payload.photoRef;
+
+export const downloadMyData = () =>
+  api.get("/users/me/export").then(saveJsonFile);
+
+/** Whether signing out would lose something. */
+export const hasUnsentWork = () =>
+  hasUnsentDrafts() || useOutbox.getState().entries.length > 0;
+
+defineWrite(PROFILE_WRITE, {
+  async send({ payload }, keep) {
+    let { changes } = payload;
+    if (payload.photoRef && !changes.avatarUrl) {
+      changes = { avatarUrl: await uploadPhoto(payload.photoRef) };
+      await keep({ changes });
+    }
+    const user = await api.patch("/users/me", changes);
+    // Only these fields: the rest of the answer may be older than the other lane's.
+    await setUser(
+      Object.fromEntries(
+        Object.keys(changes).map((name) => [name, user[name]]),
+      ),
+    );
+  },
+  cleanUp: ({ payload }) => payload.photoRef && discardPhoto(payload.photoRef),
+});

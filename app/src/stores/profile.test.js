@@ -1,0 +1,103 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { File } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+import { api } from "~/network/api";
+import ServerError from "~/network/ServerError";
+import { askServer, resync } from "~/network/socket";
+import { flushOutbox, useOutbox } from "~/outbox";
+import { closeAccount } from "~/storage/account";
+import { createMember } from "~/testing/members";
+import { until } from "~/testing/until";
+import { changeProfile, downloadMyData, hasUnsentWork } from "./profile";
+import {
+  beginSession,
+  deleteAccount,
+  restoreSession,
+  signOut,
+  useSession,
+  useUser,
+} from "./session";
+
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+
+const OFFLINE = new ServerError({ code: "offline" });
+const shown = () => useUser.getState().user;
+const allSent = () => until(() => expect(hasUnsentWork()).toBe(false));
+const keysOf = async ({ user }) =>
+  (await AsyncStorage.getAllKeys()).filter((key) => key.includes(user.id));
+
+let member;
+beforeEach(async () => {
+  member = await createMember("Owner");
+  await beginSession(member);
+  await until(() => askServer("area:watch", { lat: 0, lng: 0, radiusKm: 1 }));
+});
+afterEach(() => jest.restoreAllMocks());
+
+test("an unsent change shows at once, and outlasts a restart and a refresh", async () => {
+  const noSignal = jest.spyOn(api, "patch").mockRejectedValue(OFFLINE);
+  await changeProfile({ defaultRadiusKm: 3 });
+  expect(shown().defaultRadiusKm).toBe(3);
+
+  await member.http.patch("/users/me", { displayName: "Renamed" });
+  closeAccount();
+  await restoreSession();
+  await until(() => expect(shown().displayName).toBe("Renamed"));
+  expect(shown().defaultRadiusKm).toBe(3);
+
+  noSignal.mockRestore();
+  flushOutbox();
+  await allSent();
+  expect((await member.http.get("/users/me")).data.defaultRadiusKm).toBe(3);
+  expect(shown().defaultRadiusKm).toBe(3);
+});
+
+test("a refresh that answers late does not undo a change sent meanwhile", async () => {
+  let answerLate;
+  const late = new Promise((resolve) => (answerLate = resolve));
+  const { get } = api;
+  jest
+    .spyOn(api, "get")
+    .mockImplementation((url, params) =>
+      url === "/users/me" ? late : get(url, params),
+    );
+  resync.emit();
+  await changeProfile({ notifyMessages: false });
+  await allSent();
+
+  answerLate(member.user);
+  await new Promise(setImmediate);
+  expect(shown().notifyMessages).toBe(false);
+});
+
+test("a refused change is taken back, and keeps its reason", async () => {
+  await changeProfile({ displayName: "A" });
+  await until(() =>
+    expect(useOutbox.getState().entries[0].refusal.field).toBe("displayName"),
+  );
+  expect(shown().displayName).toBe("Owner");
+});
+
+test("the data goes to the share sheet as a file, which sign-out deletes", async () => {
+  await downloadMyData();
+  const file = new File(shareAsync.mock.calls[0][0]);
+  expect(await file.text()).toContain(member.user.email);
+  await signOut();
+  expect(file.exists).toBe(false);
+});
+
+test("a deletion that never reached the server keeps the session", async () => {
+  jest.spyOn(api, "delete").mockRejectedValue(OFFLINE);
+  await expect(deleteAccount()).rejects.toBe(OFFLINE);
+  expect(useSession.getState().phase).toBe("signedIn");
+});
+
+test("a deletion whose answer is lost still clears the device", async () => {
+  jest.spyOn(api, "delete").mockImplementation(async (url) => {
+    await member.http.delete(url);
+    throw OFFLINE;
+  });
+  await deleteAccount().catch(() => {});
+  await until(async () => expect(await keysOf(member)).toEqual([]));
+  expect(useSession.getState()).toEqual({ phase: "signedOut", expired: false });
+});
