@@ -2,7 +2,6 @@ import { create } from "zustand";
 import { showToast } from "~/components/Toasts";
 import i18n from "~/i18n";
 import { describeError } from "~/i18n/format";
-import { createSignal } from "~/lib/signal";
 import { api } from "~/network/api";
 import { defineWrite, discardEntry, enqueue, findEntry } from "~/outbox";
 import { uploadPhoto } from "~/photos";
@@ -16,8 +15,13 @@ import { revealPost } from "./search";
 export const useDraftProgress = create(() => ({}));
 bindToAccount(useDraftProgress);
 
-/** The server has taken a draft: `(draftId, post)`. */
-export const draftSent = createSignal();
+const watchers = new Map();
+
+/** Tells `listener` of the post once the draft `id` is published, in place of a toast. */
+export function whenPublished(id, listener) {
+  watchers.set(id, listener);
+  return () => void watchers.delete(id);
+}
 
 /** Hands a stored draft to the outbox. Its id is the clientId, so it publishes once. */
 export async function submitDraft(id) {
@@ -88,7 +92,6 @@ async function sendContent({ clientId, payload }, keep, write) {
     return sendWith({});
   });
   await rememberPost(post);
-  draftSent.emit(clientId, post);
   return post;
 }
 
@@ -119,7 +122,8 @@ defineWrite(
       return payload.isRevised ? patchPost(first.id, content) : first;
     });
     revealPost(post);
-    showToast(i18n.t("form.published"));
+    if (watchers.has(entry.clientId)) watchers.get(entry.clientId)(post);
+    else showToast(i18n.t("form.published"));
   }),
 );
 

@@ -1,4 +1,4 @@
-import { CommonActions, StackActions } from "@react-navigation/native";
+import { StackActions } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import Button from "~/components/Button";
@@ -9,10 +9,14 @@ import { describeError } from "~/i18n/format";
 import { randomId } from "~/lib/randomId";
 import { resumableDraft, useDrafts } from "~/stores/drafts";
 import { loadPost } from "~/stores/posts";
-import { draftSent } from "~/stores/publishing";
+import { whenPublished } from "~/stores/publishing";
 import Queued from "./Queued";
 import useIsQueued from "./useIsQueued";
 import Wizard from "./Wizard";
+
+// With a `target`, an action hits the form even when a notification has opened a chat over it.
+const dispatchHere = (navigation, action) =>
+  navigation.dispatch({ ...action, target: navigation.getState().key });
 
 /** Creates a post, or edits `postId`. It goes on with `draftId`, or with what was left unfinished. */
 export default function PostForm({ navigation, route }) {
@@ -34,29 +38,29 @@ export default function PostForm({ navigation, route }) {
 
   function leave() {
     setLeaving(true);
-    navigation.pop();
+    dispatchHere(navigation, StackActions.pop());
   }
 
   useEffect(
     () =>
-      draftSent.on((sentId, sent) => {
-        if (sentId !== id || isLeaving) return;
+      whenPublished(id, (published) => {
+        if (isLeaving) return;
         setLeaving(true);
-        // With a `target`, it acts on the form, also when a notification opened a chat over it.
-        navigation.dispatch({
-          ...(postId
-            ? CommonActions.goBack()
-            : StackActions.replace("PostDetail", { postId: sent.id })),
-          target: navigation.getState().key,
-        });
+        dispatchHere(
+          navigation,
+          StackActions.replace("PostDetail", {
+            postId: published.id,
+            justPublished: true,
+          }),
+        );
       }),
-    [id, isLeaving, navigation, postId],
+    [id, isLeaving, navigation],
   );
 
-  // A submitted draft that is gone without being sent was discarded.
+  // It was discarded, or it was an edit and has arrived.
   const isGone = isQueued && !draft;
   useEffect(() => {
-    if (isGone && !isLeaving) navigation.pop();
+    if (isGone && !isLeaving) dispatchHere(navigation, StackActions.pop());
   }, [isGone, isLeaving, navigation]);
 
   if (isLeaving || isGone) return null;
