@@ -1,4 +1,5 @@
-// map
+import List from "~/scenes/List";
+import MapScene from "~/scenes/Map";
 
 import PostForm from "~/scenes/PostForm";
 
@@ -14,7 +15,8 @@ import Profile from "~/scenes/Profile";
 
 /** The bottom tabs, in order. One that `opens` a screen is a button, with no scene of its own. */
 export const TABS = [
-  // Map, List
+  { name: "Map", scene: MapScene, path: "", icon: "map-marker-radius" },
+  { name: "List", scene: List, path: "list", icon: "format-list-bulleted" },
 
   { name: "NewPost", opens: "PostForm", icon: "plus-circle" },
 

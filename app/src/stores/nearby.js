@@ -4,22 +4,24 @@ import { api } from "~/network/api";
 import { onSocketEvent, resync, signalServer } from "~/network/socket";
 import { bindToAccount, followAccount } from "~/storage/account";
 import { ACCOUNT_KEYS } from "~/storage/keys";
+import { blocksChanged } from "./blocks";
+import { usePosts } from "./posts";
 
 const REFETCH_GAP_MS = SECOND;
 
 export const useNearby = create(() => ({
-  // The last answer, `{search, posts, truncated, at}`, which may be wider than what is shown.
+  // The last answer, `{search, posts, cutAtKm, at}`, which may be wider than what is shown.
   answer: null,
-  // Whether it came in this run of the app, with no later request open or failed.
-  current: false,
-  // The code of the last request's failure.
-  failure: null,
+  // Whether it came in this run of the app, and no request has failed since.
+  fresh: false,
+  failed: false,
 }));
 bindToAccount(useNearby, { key: ACCOUNT_KEYS.nearby, fields: ["answer"] });
 
 let wanted = null;
 let request = null;
 let lastAskedAt = -Infinity;
+let answeredAskAt = -Infinity;
 let outdated = false;
 let refetchTimer = null;
 
@@ -34,8 +36,7 @@ const contains = (wide, narrow) =>
   lets(wide.species, narrow.species, SPECIES);
 
 /** How far from its centre an answer is known to miss nothing, if the cap cut it. */
-export const reachKm = (answer) =>
-  answer?.truncated ? answer.posts.at(-1).distanceKm : Infinity;
+export const reachKm = (answer) => answer?.cutAtKm ?? Infinity;
 
 /** Whether an answer holds all that the server would give for `search`. */
 export const settles = (answer, search) =>
@@ -43,43 +44,50 @@ export const settles = (answer, search) =>
   contains(answer.search, search) &&
   (search.radiusKm < reachKm(answer) || contains(search, answer.search));
 
+async function fetchAnswer(search) {
+  const { posts, truncated } = await api.get("/posts", {
+    ...search,
+    category: search.category.join(),
+    species: search.species.join(),
+  });
+  const cutAtKm = truncated ? posts.at(-1).distanceKm : null;
+  return { search, posts, cutAtKm, at: Date.now() };
+}
+
 async function ask(search) {
-  const { lat, lng, radiusKm, category, species } = search;
+  const { lat, lng, radiusKm } = search;
   const own = (request = { search });
-  lastAskedAt = performance.now();
+  const askedAt = (lastAskedAt = performance.now());
   outdated = false;
-  useNearby.setState({ current: false });
+  useNearby.setState({ failed: false });
   signalServer("area:watch", { lat, lng, radiusKm });
 
-  const outcome = await api
-    .get("/posts", {
-      ...search,
-      category: category.join(),
-      species: species.join(),
-    })
-    .then(
-      (body) => ({
-        answer: { ...body, search, at: Date.now() },
-        current: true,
-        failure: null,
-      }),
-      (error) => ({ failure: error.code }),
-    );
+  const answer = await fetchAnswer(search).catch(() => null);
+  // An overtaken answer is still worth showing, until a later one is there.
+  if (
+    answer &&
+    request &&
+    askedAt >= answeredAskAt &&
+    contains(search, request.search)
+  ) {
+    answeredAskAt = askedAt;
+    useNearby.setState({ answer, fresh: true });
+  }
   if (request !== own) return;
   request = null;
-  useNearby.setState(outcome);
   if (outdated) refetchSoon();
   // The filters may have narrowed meanwhile, and the answer turned out to be capped.
-  if (outcome.current) await loadNearby(wanted);
+  if (answer) await loadNearby(wanted);
+  else if (!request) useNearby.setState({ fresh: false, failed: true });
 }
 
 /** Makes `search` the one that is kept up to date. It asks only for what is not known. */
 export async function loadNearby(search) {
   wanted = search;
-  const { answer, current } = useNearby.getState();
+  const { answer, fresh } = useNearby.getState();
   const known = request
     ? contains(request.search, search)
-    : current && settles(answer, search);
+    : fresh && settles(answer, search);
   if (!known) await refetchNearby();
 }
 
@@ -102,38 +110,21 @@ export function refetchSoon() {
   }, waitMs);
 }
 
-/** Shows a post that the server has just taken, ahead of the next answer. */
-export function addPin(post) {
+// A post that was found to be gone leaves at once, ahead of the next answer.
+usePosts.subscribe(({ failures }, before) => {
   const { answer } = useNearby.getState();
-  const {
-    id,
-    category,
-    species,
-    breed,
-    status,
-    lat,
-    lng,
-    thumbnailUrl,
-    createdAt,
-  } = post;
-  const pin = {
-    id,
-    category,
-    species,
-    breed,
-    status,
-    lat,
-    lng,
-    thumbnailUrl,
-    createdAt,
-  };
-  if (answer && !answer.posts.some((other) => other.id === id))
+  const isGone = ({ id }) =>
+    failures[id] === "not_found" && before.failures[id] !== "not_found";
+  if (answer?.posts.some(isGone))
     useNearby.setState({
-      answer: { ...answer, posts: [pin, ...answer.posts] },
+      answer: {
+        ...answer,
+        posts: answer.posts.filter((post) => !isGone(post)),
+      },
     });
-  refetchSoon();
-}
+});
 
+blocksChanged.on(refetchNearby);
 onSocketEvent("post:changed", refetchSoon);
 resync.on(refetchNearby);
 

@@ -3,7 +3,7 @@ import { create } from "zustand";
 import { findPosition } from "~/location";
 import { bindToAccount, openAccountId } from "~/storage/account";
 import { ACCOUNT_KEYS } from "~/storage/keys";
-import { addPin, reachKm, useNearby } from "./nearby";
+import { reachKm, useNearby } from "./nearby";
 import { useUser } from "./session";
 
 // A GPS that stands still wanders by about this much, which is no reason to search again.
@@ -102,5 +102,4 @@ export function revealPost(post) {
     clearFilters();
   if (!search.centre || distanceKm(search.centre, post) >= shownKm)
     setCentre(post);
-  addPin(post);
 }

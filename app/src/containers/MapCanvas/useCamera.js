@@ -6,10 +6,11 @@ import { clampZoom } from "./camera";
  * is fed its own position back drifts for ever. `view` is where it is, or is about to be.
  */
 export default function useCamera(initial) {
-  const [{ request, view, dragged }, setState] = useState({
+  const [{ request, view, dragged, untouched }, setState] = useState({
     request: initial,
     view: initial,
     dragged: false,
+    untouched: true,
   });
   const [size, setSize] = useState(null);
 
@@ -39,5 +40,14 @@ export default function useCamera(initial) {
       setSize({ width: layout.width, height: layout.height });
   }, []);
 
-  return { request, view, dragged, size, moveTo, onGestureEnd, onLayout };
+  return {
+    request,
+    view,
+    dragged,
+    untouched,
+    size,
+    moveTo,
+    onGestureEnd,
+    onLayout,
+  };
 }

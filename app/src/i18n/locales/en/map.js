@@ -7,6 +7,8 @@ export default {
   zoomOut: "Zoom out",
   toDevice: "Go to my location",
   searchHere: "Search this area",
+  you: "You are here",
+  nearYou: "Near you",
   chosenArea: "Chosen area",
   closeCard: "Close the preview",
   merged: "{{count}} pets: {{mix}}",
@@ -27,7 +29,8 @@ export default {
     searching: "Searching…",
     saved: "Saved {{age}}",
     partial: "Saved {{age}}, some may be missing",
-    refresh: "Refresh the list",
+    cappedHint:
+      "There are more pets here. Choose a category or a species, or move the search, to see them.",
     empty: "No pets in this area — widen the distance or create an alert.",
     widen: "Widen to {{distance}}",
     create: "Create an alert",

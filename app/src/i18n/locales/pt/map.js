@@ -7,6 +7,8 @@ export default {
   zoomOut: "Afastar",
   toDevice: "Ir para a minha localização",
   searchHere: "Buscar nesta área",
+  you: "Você está aqui",
+  nearYou: "Perto de você",
   chosenArea: "Área escolhida",
   closeCard: "Fechar a prévia",
   merged: "{{count}} pets: {{mix}}",
@@ -31,7 +33,8 @@ export default {
     searching: "Buscando…",
     saved: "Salvo {{age}}",
     partial: "Salvo {{age}}, podem faltar alguns",
-    refresh: "Atualizar a lista",
+    cappedHint:
+      "Há mais pets por aqui. Escolha uma categoria ou uma espécie, ou mova a busca, para vê-los.",
     empty: "Nenhum pet nesta área — aumente a distância ou crie um alerta.",
     widen: "Ampliar para {{distance}}",
     create: "Criar um alerta",

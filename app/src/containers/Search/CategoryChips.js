@@ -1,0 +1,41 @@
+import { CATEGORIES } from "@lost-pet-map/core";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import Chip from "~/components/Chip";
+import { toggleChoice, useSearch } from "~/stores/search";
+import { CATEGORY_ICONS, PET_COLORS } from "~/theme";
+
+export default function CategoryChips() {
+  const { t } = useTranslation();
+  const chosen = useSearch(({ category }) => category);
+  return (
+    <View
+      role="group"
+      aria-label={t("map.filters.category")}
+      style={styles.row}
+    >
+      {CATEGORIES.map((category) => (
+        <Chip
+          key={category}
+          testID={`filter-${category}`}
+          label={t(`category.${category}`)}
+          icon={CATEGORY_ICONS[category]}
+          color={PET_COLORS[category]}
+          selected={chosen.includes(category)}
+          onPress={() => toggleChoice("category", category)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: 6,
+    paddingLeft: 12,
+    paddingVertical: 4,
+    pointerEvents: "box-none",
+  },
+});

@@ -1,0 +1,85 @@
+import { RADIUS_KM } from "@lost-pet-map/core";
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import Button from "~/components/Button";
+import { formatDistance } from "~/i18n/format";
+import { refetchNearby } from "~/stores/nearby";
+import { clearFilters, setRadius, useDevice } from "~/stores/search";
+import LocationHelp from "./LocationHelp";
+import Prompt from "./Prompt";
+
+const WIDER_KM = [5, 10, 25, 50, RADIUS_KM.max];
+
+function EmptyArea({ search, style }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const widerKm = WIDER_KM.find((km) => km > search.radiusKm);
+  return (
+    <Prompt
+      testID="empty-area"
+      icon="paw-outline"
+      text={t("map.results.empty")}
+      style={style}
+    >
+      <View style={styles.buttons}>
+        {widerKm && (
+          <Button
+            mode="outlined"
+            onPress={() => setRadius(widerKm)}
+            style={styles.button}
+          >
+            {t("map.results.widen", { distance: formatDistance(widerKm) })}
+          </Button>
+        )}
+        <Button
+          onPress={() => navigation.navigate("PostForm")}
+          style={styles.button}
+        >
+          {t("map.results.create")}
+        </Button>
+        {search.category.length + search.species.length > 0 && (
+          <Button
+            mode="text"
+            icon="filter-off-outline"
+            onPress={clearFilters}
+            style={styles.button}
+          >
+            {t("map.filters.clear")}
+          </Button>
+        )}
+      </View>
+    </Prompt>
+  );
+}
+
+/** The one thing that needs saying about the search, if any. */
+export default function SearchNotice({ results, style }) {
+  const { search, posts, state } = results;
+  const { t } = useTranslation();
+  const letDown = useDevice((device) => device.letDown);
+
+  if (!search || letDown) return <LocationHelp style={style} />;
+  if (state === "ready" && posts.length === 0)
+    return <EmptyArea search={search} style={style} />;
+  if (state === "failed" || (state === "offline" && posts.length === 0))
+    return (
+      <Prompt
+        alarming
+        testID={`search-${state}`}
+        icon="cloud-alert-outline"
+        text={t(`map.results.${state}`)}
+        style={style}
+      >
+        <Button mode="outlined" icon="refresh" onPress={refetchNearby}>
+          {t("common.retry")}
+        </Button>
+      </Prompt>
+    );
+  return null;
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
+  button: { flexGrow: 1, maxWidth: "100%", paddingHorizontal: 10 },
+});

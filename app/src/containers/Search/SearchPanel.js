@@ -1,0 +1,140 @@
+import { MAX_PINS, SPECIES } from "@lost-pet-map/core";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Text } from "react-native-paper";
+import Icon from "~/components/Icon";
+import Touchable from "~/components/Touchable";
+import useMinute from "~/hooks/useMinute";
+import { formatAge, formatDistance } from "~/i18n/format";
+import {
+  setRadius,
+  slideRadius,
+  toggleChoice,
+  useSearch,
+} from "~/stores/search";
+import { SPECIES_ICONS, themedStyles, useTheme } from "~/theme";
+import RadiusSlider from "../RadiusSlider";
+
+export const PANEL_HEIGHT = 101;
+
+function SpeciesFilter() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const chosen = useSearch(({ species }) => species);
+  return (
+    <View role="group" aria-label={t("map.filters.species")} style={styles.row}>
+      {SPECIES.map((species) => {
+        const selected = chosen.includes(species);
+        return (
+          <Touchable
+            key={species}
+            role="checkbox"
+            testID={`filter-${species}`}
+            aria-label={t(`species.${species}`)}
+            aria-checked={selected}
+            onPress={() => toggleChoice("species", species)}
+            style={styles.centred}
+          >
+            <View
+              style={[styles.centred, styles.disc, selected && styles.chosen]}
+            >
+              <Icon
+                name={SPECIES_ICONS[species]}
+                color={selected ? colors.onPrimary : colors.onSurface}
+              />
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+function Summary({ results }) {
+  const { search, radiusKm, posts, state, complete, capped, savedAt } = results;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const now = useMinute();
+  const { species } = useSearch();
+
+  // "No pets" is said only on the server's word.
+  const counted =
+    state === "ready" ||
+    (posts.length > 0 && (complete || state !== "loading"));
+  const headline = t(
+    `map.results.${counted ? (capped ? "over" : "count") : "within"}`,
+    {
+      count: posts.length,
+      distance: formatDistance(radiusKm),
+    },
+  );
+
+  function note() {
+    if (!search) return null;
+    if (state === "loading") return t("map.results.searching");
+    if (state !== "ready" && savedAt && posts.length > 0)
+      return t(`map.results.${complete ? "saved" : "partial"}`, {
+        age: formatAge(savedAt, now),
+      });
+    if (capped) return t("map.results.capped", { count: MAX_PINS });
+    return species.map((name) => t(`species.${name}`)).join(", ");
+  }
+
+  return (
+    <View
+      role="status"
+      aria-live="polite"
+      testID="search-summary"
+      style={styles.summary}
+    >
+      <Text variant="titleSmall">{headline}</Text>
+      {note() ? (
+        <Text variant="bodySmall" style={styles.note}>
+          {note()}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+/** How many pets match, the species and the distance, within a thumb's reach. */
+export default function SearchPanel({ results }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.panel}>
+      <View style={styles.row}>
+        <Summary results={results} />
+        <SpeciesFilter />
+      </View>
+      <RadiusSlider
+        value={results.radiusKm}
+        onChange={slideRadius}
+        onCommit={setRadius}
+      />
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  panel: {
+    minHeight: PANEL_HEIGHT,
+    justifyContent: "center",
+    paddingTop: 6,
+    paddingHorizontal: 4,
+    borderTopWidth: 1,
+    borderColor: colors.outlineVariant,
+    backgroundColor: colors.surface,
+  },
+  row: { flexDirection: "row", alignItems: "center" },
+  summary: { flex: 1, paddingLeft: 10 },
+  note: { color: colors.onSurfaceVariant },
+  centred: { alignItems: "center", justifyContent: "center" },
+  disc: {
+    minWidth: 38,
+    minHeight: 38,
+    borderRadius: 19,
+    backgroundColor: colors.surfaceVariant,
+  },
+  chosen: { backgroundColor: colors.primary },
+}));

@@ -1,0 +1,5 @@
+// The parts that Map and List share.
+export { default as CategoryChips } from "./CategoryChips";
+export { default as SearchNotice } from "./SearchNotice";
+export { default as SearchPanel, PANEL_HEIGHT } from "./SearchPanel";
+export { default as useSearchScreen } from "./useSearchScreen";

@@ -1,0 +1,49 @@
+import { FlashList } from "@shopify/flash-list";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import Button from "~/components/Button";
+import Sheet from "~/components/Sheet";
+import PostRow from "~/containers/PostRow";
+
+const ROW_HEIGHT = 104;
+
+/** The posts at one spot, which no zoom can part. */
+export default function PileSheet({ posts, onOpen, onDismiss }) {
+  const { t } = useTranslation();
+  const window = useWindowDimensions();
+  const height = Math.min(
+    posts.length * ROW_HEIGHT * window.fontScale,
+    window.height * 0.6,
+  );
+  return (
+    <Sheet
+      testID="pile-sheet"
+      title={t("map.pile", { count: posts.length })}
+      onDismiss={onDismiss}
+    >
+      <View style={[styles.list, { height }]}>
+        <FlashList
+          nestedScrollEnabled
+          testID="pile-list"
+          data={posts}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => (
+            <PostRow
+              post={item}
+              onPress={() => onOpen(item)}
+              style={styles.row}
+            />
+          )}
+        />
+      </View>
+      <Button mode="text" onPress={onDismiss}>
+        {t("common.close")}
+      </Button>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { marginHorizontal: -10 },
+  row: { backgroundColor: "transparent" },
+});

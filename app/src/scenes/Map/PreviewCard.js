@@ -1,0 +1,35 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import IconButton from "~/components/IconButton";
+import PostRow from "~/containers/PostRow";
+import { PANEL_HEIGHT } from "~/containers/Search";
+import { themedStyles } from "~/theme";
+
+/** The chosen pin's post. It takes the filters' place, so that it covers none of the map. */
+export default function PreviewCard({ post, onOpen, onClose }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <View testID="preview-card" aria-live="polite" style={styles.card}>
+      <PostRow
+        testID="preview-post"
+        post={post}
+        onPress={onOpen}
+        style={styles.post}
+      />
+      <IconButton icon="close" label={t("map.closeCard")} onPress={onClose} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  card: {
+    minHeight: PANEL_HEIGHT,
+    flexDirection: "row",
+    alignItems: "flex-start",
+    borderTopWidth: 1,
+    borderColor: colors.outlineVariant,
+    backgroundColor: colors.surface,
+  },
+  post: { flex: 1 },
+}));

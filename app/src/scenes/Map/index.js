@@ -1,0 +1,117 @@
+import { useIsFocused } from "@react-navigation/native";
+import { useCallback, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import Button from "~/components/Button";
+import MapCanvas, { MapButtons } from "~/containers/MapCanvas";
+import {
+  CategoryChips,
+  SearchNotice,
+  SearchPanel,
+  useSearchScreen,
+} from "~/containers/Search";
+import { goToDevice, setCentre, useDevice, useSearch } from "~/stores/search";
+import { FLOATING } from "~/theme";
+import { cameraToPart } from "./groups";
+import PileSheet from "./PileSheet";
+import PreviewCard from "./PreviewCard";
+import useMarkers from "./useMarkers";
+import useSearchCamera from "./useSearchCamera";
+
+export default function MapScene() {
+  const { t } = useTranslation();
+  const focused = useIsFocused();
+  const { results, openPost } = useSearchScreen();
+  const { search, radiusKm, shownKm, posts } = results;
+  const { camera, away } = useSearchCamera(radiusKm);
+  const { view, size, moveTo } = camera;
+  const locating = useDevice((device) => device.locating);
+  const fromDevice = useSearch(({ centre }) => centre?.fromDevice);
+
+  // Ids, so that the card and the pile follow each change to their posts.
+  const [opened, setOpened] = useState(null);
+  const openedPosts = opened ? posts.filter(({ id }) => opened.has(id)) : [];
+  if (opened && openedPosts.length === 0) setOpened(null);
+  const chosen = openedPosts.length === 1 ? openedPosts[0] : null;
+  const close = () => setOpened(null);
+
+  const pressGroup = useCallback(
+    (group) => {
+      const closer = cameraToPart(group, view.zoom, size);
+      if (closer) moveTo(closer);
+      setOpened(closer ? null : new Set(group.posts.map(({ id }) => id)));
+    },
+    [view.zoom, size, moveTo],
+  );
+  const markers = useMarkers({
+    posts,
+    zoom: view.zoom,
+    chosenId: chosen?.id,
+    onPress: pressGroup,
+  });
+  const circle = useMemo(
+    () => search && { ...search, filledKm: shownKm },
+    [search, shownKm],
+  );
+
+  return (
+    <View testID="map-screen" style={styles.screen}>
+      <MapCanvas
+        testID="map"
+        camera={camera}
+        markers={markers}
+        circle={circle}
+        onPress={close}
+      >
+        <View style={styles.overlay}>
+          <CategoryChips />
+          {away && (
+            <Button
+              icon="map-search-outline"
+              onPress={() => setCentre(view)}
+              style={styles.searchHere}
+            >
+              {t("map.searchHere")}
+            </Button>
+          )}
+          <View style={styles.foot}>
+            <MapButtons
+              camera={camera}
+              locating={locating}
+              atDevice={fromDevice && !away}
+              onLocate={goToDevice}
+            />
+            {!away && <SearchNotice results={results} style={FLOATING} />}
+          </View>
+        </View>
+      </MapCanvas>
+      {chosen ? (
+        <PreviewCard
+          post={chosen}
+          onOpen={() => openPost(chosen)}
+          onClose={close}
+        />
+      ) : (
+        <SearchPanel results={results} />
+      )}
+      {focused && openedPosts.length > 1 && (
+        <PileSheet posts={openedPosts} onOpen={openPost} onDismiss={close} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  overlay: { position: "absolute", inset: 0, pointerEvents: "box-none" },
+  searchHere: { ...FLOATING, alignSelf: "center", borderRadius: 24 },
+  foot: {
+    flex: 1,
+    justifyContent: "flex-end",
+    gap: 8,
+    paddingHorizontal: 12,
+    // Clear of the map's scale, logo and credits.
+    paddingBottom: 30,
+    pointerEvents: "box-none",
+  },
+});

@@ -1,0 +1,39 @@
+import { distanceKm } from "@lost-pet-map/core";
+import { useEffect, useEffectEvent } from "react";
+import { useCamera } from "~/containers/MapCanvas";
+import {
+  frameCircle,
+  kmPerPoint,
+  WHOLE_WORLD,
+} from "~/containers/MapCanvas/camera";
+import { useSearch } from "~/stores/search";
+
+// Room for the chips above the circle, and for its label below.
+const MARGIN = { x: 14, y: 54 };
+const AWAY_POINTS = 24;
+
+/** A camera that frames each new centre and distance. `away`: the user has moved it off the centre. */
+export default function useSearchCamera(radiusKm) {
+  const centre = useSearch((search) => search.centre);
+  const camera = useCamera(
+    centre ? { lat: centre.lat, lng: centre.lng, zoom: 10 } : WHOLE_WORLD,
+  );
+  const { view, size, dragged } = camera;
+  const measured = Boolean(size);
+
+  // Not at each change of size: a card or the offline bar must not throw the user's view away.
+  const frame = useEffectEvent(() =>
+    camera.moveTo({
+      ...frameCircle({ ...centre, radiusKm }, size, MARGIN),
+      instant: useSearch.getState().sliding || camera.untouched,
+    }),
+  );
+  useEffect(() => {
+    if (centre && measured) frame();
+  }, [centre, radiusKm, measured]);
+
+  const away =
+    dragged &&
+    (!centre || distanceKm(centre, view) > AWAY_POINTS * kmPerPoint(view));
+  return { camera, away };
+}

@@ -1,0 +1,59 @@
+import { travel } from "@lost-pet-map/core";
+import { jpeg } from "../../server/src/testing/posts.js";
+import { seedPosts } from "../../server/src/testing/seed.js";
+import { SAO_PAULO } from "./fixtures.js";
+
+const THUMB_WIDTH = 20;
+// 1–10 km takes the first half of the track.
+const toShare = (km) => (km <= 10 ? (km - 1) / 18 : 0.5 + (km - 10) / 180);
+
+/** The point `km` from the phone's usual position. */
+export const at = (km, bearing = 0) => travel(SAO_PAULO, km, bearing);
+
+export const seed = async (server, posts) =>
+  seedPosts(server.app, posts, { photo: await jpeg() });
+
+export const pins = (page, category = "") =>
+  page.getByTestId(new RegExp(`^pin-${category}`));
+
+/** Map and List both stay mounted, so what they share is looked for on one of them. */
+export const onMap = (page) => page.getByTestId("map-screen");
+export const onList = (page) => page.getByTestId("list-screen");
+export const summary = (screen) => screen.getByTestId("search-summary");
+
+/** Drags the slider's thumb to a distance. With `hold`, the finger stays down. */
+export async function slideTo(screen, km, { hold } = {}) {
+  const { mouse } = screen.page();
+  const slider = screen.getByTestId("radius-slider");
+  const { x, y, width, height } = await slider.boundingBox();
+  const spot = (value) => [
+    x + THUMB_WIDTH / 2 + toShare(value) * (width - THUMB_WIDTH),
+    y + height / 2,
+  ];
+  await mouse.move(...spot(Number(await slider.getAttribute("aria-valuenow"))));
+  await mouse.down();
+  await mouse.move(...spot(km), { steps: 8 });
+  if (!hold) await mouse.up();
+}
+
+export async function dragMap(page, right, down) {
+  const { x, y, width, height } = await page.getByTestId("map").boundingBox();
+  const [fromX, fromY] = [x + width / 2 - right / 2, y + height / 4];
+  await page.mouse.move(fromX, fromY);
+  await page.mouse.down();
+  await page.mouse.move(fromX + right, fromY + down, { steps: 5 });
+  await page.mouse.up();
+}
+
+export const isSearch = (url) =>
+  url.pathname === "/posts" && url.searchParams.has("lat");
+
+/** The query of each search that the page makes from now on. */
+export function recordSearches(page) {
+  const searches = [];
+  page.on("request", (request) => {
+    const url = new URL(request.url());
+    if (isSearch(url)) searches.push(Object.fromEntries(url.searchParams));
+  });
+  return searches;
+}
