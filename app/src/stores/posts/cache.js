@@ -77,8 +77,8 @@ export async function rememberPosts(answered) {
   dropPosts(
     knownPosts()
       .filter((post) => !isOwn(post))
-      .sort((a, b) => b.seenAt - a.seenAt)
-      .slice(MAX_POSTS_OF_OTHERS)
+      .sort((a, b) => a.seenAt - b.seenAt)
+      .slice(0, -MAX_POSTS_OF_OTHERS)
       .map(({ id }) => id),
   );
   await Promise.all(storing);

@@ -1,0 +1,114 @@
+import { NavigationContainer } from "@react-navigation/native";
+import { createStackNavigator } from "@react-navigation/stack";
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+} from "@testing-library/react-native";
+import { File } from "expo-file-system";
+import { shareAsync } from "expo-sharing";
+import { Share } from "react-native";
+import PagerView from "react-native-pager-view";
+import Providers from "~/app/Providers";
+import { SERVER_URL } from "~/network/address";
+import { api } from "~/network/api";
+import ServerError from "~/network/ServerError";
+import { loadPost } from "~/stores/posts";
+import { beginSession } from "~/stores/session";
+import { createMember } from "~/testing/members";
+import { publishAs } from "~/testing/ownPosts";
+import PostDetail from ".";
+
+jest.mock("~/containers/MiniMap", () => () => null);
+jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => {}) }));
+jest.mock("expo-file-system", () => ({
+  Paths: { cache: "file:///cache" },
+  File: class {
+    static downloadFileAsync = jest.fn(async (_url, file) => file);
+    constructor(...parts) {
+      this.uri = parts.join("/");
+    }
+  },
+}));
+afterEach(() => jest.restoreAllMocks());
+
+const Stack = createStackNavigator();
+const PATIENT = { timeout: 20_000 };
+const button = (name) => screen.queryByRole("button", { name });
+const press = (name) => act(async () => fireEvent.press(button(name)));
+
+async function open(member, post, params) {
+  await beginSession(member);
+  await loadPost(post.id);
+  render(
+    <Providers>
+      <NavigationContainer>
+        <Stack.Navigator>
+          <Stack.Screen
+            name="PostDetail"
+            component={PostDetail}
+            initialParams={{ postId: post.id, ...params }}
+          />
+        </Stack.Navigator>
+      </NavigationContainer>
+    </Providers>,
+  );
+  await screen.findByText(post.description, {}, PATIENT);
+}
+
+test("right after publishing, the owner shares the link inside the text, or the photo as a file", async () => {
+  const owner = await createMember();
+  const post = await publishAs(owner);
+  const share = jest.spyOn(Share, "share").mockResolvedValue({});
+  await open(owner, post, { justPublished: true });
+
+  await press("Share");
+  await press("Share the link");
+  expect(share).toHaveBeenCalledWith({
+    message: `Lost: Dog, ${post.areaName}\n${SERVER_URL}/p/${post.id}`,
+  });
+
+  await press("Share");
+  File.downloadFileAsync.mockRejectedValueOnce(new Error("No signal"));
+  await press("Share the photo");
+  expect(screen.getByText(/Could not share/)).toBeOnTheScreen();
+  await press("Share the photo");
+  expect(File.downloadFileAsync.mock.lastCall[0]).toBe(
+    SERVER_URL + post.photoUrls[0],
+  );
+  expect(shareAsync).toHaveBeenCalledWith(
+    "file:///cache/pet.jpg",
+    expect.objectContaining({ mimeType: "image/jpeg" }),
+  );
+});
+
+test("the carousel counts the page that the native pager turns to", async () => {
+  const owner = await createMember();
+  const post = await publishAs(owner, {}, { photos: 3 });
+  await open(await createMember(), post);
+  const pager = screen.UNSAFE_getByType(PagerView);
+  const setPage = jest.spyOn(pager.instance, "setPage").mockImplementation();
+
+  fireEvent(pager, "pageSelected", { nativeEvent: { position: 2 } });
+  expect(screen.getByText("3 / 3")).toBeOnTheScreen();
+  await press("Next photo");
+  expect(setPage).toHaveBeenCalledWith(0);
+});
+
+test("a 403 puts the status back and hides the owner's actions", async () => {
+  const owner = await createMember();
+  await open(owner, await publishAs(owner));
+  jest
+    .spyOn(api, "post")
+    .mockRejectedValue(new ServerError({ code: "not_owner" }, 403));
+  await press("Mark as Found");
+  await press("Yes, pet located");
+  await waitFor(() => expect(button("Got it")).not.toBeNull(), PATIENT);
+  await press("Got it");
+
+  expect(screen.getAllByTestId("status-badge")[0]).toHaveTextContent(/Lost$/);
+  for (const name of ["Mark as Found", "Edit", "Change status", "Delete"])
+    expect(button(name)).toBeNull();
+});
