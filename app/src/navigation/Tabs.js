@@ -3,9 +3,11 @@ import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Icon from "~/components/Icon";
 import useInterruptedForm from "~/hooks/useInterruptedForm";
+import { useUnreadTotal } from "~/stores/conversations";
 import { STRONG, useTheme } from "~/theme";
 import Header from "./Header";
 import { TABS } from "./screens";
+import useNotificationTaps from "./useNotificationTaps";
 
 const Tab = createBottomTabNavigator();
 const Nothing = () => null;
@@ -15,6 +17,13 @@ export default function Tabs() {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   useInterruptedForm();
+  const unread = useUnreadTotal();
+  const badge = unread > 0 && {
+    tabBarBadge: unread > 99 ? "99+" : unread,
+    tabBarBadgeStyle: { ...STRONG, fontSize: 11, color: colors.onError },
+    tabBarAccessibilityLabel: `${t("common.tabs.Chats")}, ${t("chat.unread", { count: unread })}`,
+  };
+  useNotificationTaps();
   return (
     <Tab.Navigator
       screenOptions={{
@@ -33,6 +42,7 @@ export default function Tabs() {
           component={scene}
           options={{
             title: t(`common.tabs.${name}`),
+            ...(name === "Chats" && badge),
             tabBarButtonTestID: `tab-${name.toLowerCase()}`,
             tabBarIcon: ({ color }) => (
               <Icon

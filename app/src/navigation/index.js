@@ -70,11 +70,12 @@ export default function Navigation() {
           component={Tabs}
           options={{ headerShown: false }}
         />
-        {SCREENS.map(({ name, scene, title }) => (
+        {SCREENS.map(({ name, scene, title, initialParams }) => (
           <Stack.Screen
             key={name}
             name={name}
             component={scene}
+            initialParams={initialParams}
             options={{ title: title && t(title) }}
           />
         ))}

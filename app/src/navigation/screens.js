@@ -6,7 +6,8 @@ import PostForm from "~/scenes/PostForm";
 import MyPosts from "~/scenes/MyPosts";
 import PostDetail from "~/scenes/PostDetail";
 
-// chat
+import Chat from "~/scenes/Chat";
+import Chats from "~/scenes/Chats";
 
 import AlertArea from "~/scenes/AlertArea";
 import BlockedUsers from "~/scenes/BlockedUsers";
@@ -20,7 +21,7 @@ export const TABS = [
 
   { name: "NewPost", opens: "PostForm", icon: "plus-circle" },
 
-  // Chats
+  { name: "Chats", scene: Chats, path: "chats", icon: "chat" },
 
   { name: "Profile", scene: Profile, path: "profile", icon: "account-circle" },
 ];
@@ -42,7 +43,14 @@ export const SCREENS = [
     title: "post.mine.title",
   },
 
-  // chat
+  {
+    name: "Chat",
+    scene: Chat,
+    path: "chats/:conversationId",
+    title: "chat.title",
+    // Opened by its post, a chat needs an address too: chats/about?postId=…
+    initialParams: { conversationId: "about" },
+  },
 
   {
     name: "AlertArea",

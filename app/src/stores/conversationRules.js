@@ -46,3 +46,7 @@ export function withAnswer(known, answer) {
     Math.max(known.readSeq, answer.readSeq),
   );
 }
+
+export const stateOfSent = ({ seq }, otherReadSeq) =>
+  seq <= otherReadSeq ? "read" : "sent";
+export const stateOfQueued = ({ refusal }) => (refusal ? "failed" : "waiting");

@@ -26,8 +26,8 @@ export const useConversations = create(() => ({
 }));
 bindToAccount(useConversations);
 
-/** Gives the conversations in which the list showed unread messages that no event had brought. */
-export const missedMessages = createSignal();
+/** The list was fetched: `{conversations, missed}`. `missed` have news that no event had brought. */
+export const conversationsListed = createSignal();
 
 // A record each, so that a message costs one small write however many chats there are.
 const keyOf = (id) => ACCOUNT_KEYS.conversations + id;
@@ -102,7 +102,10 @@ export const loadConversations = coalesce(async () => {
       if (!listed[id] && !isBlocked(other.id)) forget(id);
     takeAnswers(conversations);
     useConversations.setState({ loaded: true, error: null });
-    if (before.loaded) missedMessages.emit(missed);
+    conversationsListed.emit({
+      conversations,
+      missed: before.loaded ? missed : [],
+    });
   } catch (error) {
     if (error.code !== "cancelled") useConversations.setState({ error });
   }

@@ -8,7 +8,7 @@ import form from "./form";
 
 import post from "./post";
 
-// chat
+import chat from "./chat";
 
 import profile from "./profile";
 
@@ -23,7 +23,7 @@ export default {
 
   post,
 
-  // chat
+  chat,
 
   profile,
 };

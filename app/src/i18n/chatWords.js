@@ -1,0 +1,42 @@
+import { statusWord } from "@lost-pet-map/core";
+import i18n from ".";
+import { formatDate, formatTime, localMoment } from "./format";
+
+const PREVIEW_LENGTH = 120;
+
+export const describePerson = ({ displayName, deleted }) =>
+  deleted ? i18n.t("chat.deletedUser") : displayName;
+
+export const describePet = ({ species, breed }) =>
+  [i18n.t(`species.${species}`), breed].filter(Boolean).join(" · ");
+
+/** A message on one short line. */
+export function describeMessage({ text }) {
+  const letters = [...text.replace(/\s+/g, " ")];
+  if (letters.length === 0) return i18n.t("chat.photo");
+  const more = letters.length > PREVIEW_LENGTH ? "…" : "";
+  return letters.slice(0, PREVIEW_LENGTH).join("") + more;
+}
+
+const daysAgo = (time, now) =>
+  localMoment(now)
+    .startOf("day")
+    .diff(localMoment(time).startOf("day"), "days");
+
+export function formatDay(time, now) {
+  const word = ["chat.today", "chat.yesterday"][daysAgo(time, now)];
+  return word ? i18n.t(word) : formatDate(time);
+}
+
+/** The hour for today, and otherwise the day, as short as it goes. */
+export function formatLastActive(time, now) {
+  const days = daysAgo(time, now);
+  if (days <= 0) return formatTime(time);
+  return days === 1 ? i18n.t("chat.yesterday") : localMoment(time).format("l");
+}
+
+/** "Lost · Dog · Beagle", for a conversation's `post`, which is null once deleted. */
+export const describePost = (post) =>
+  post
+    ? `${i18n.t(`status.${statusWord(post)}`)} · ${describePet(post)}`
+    : i18n.t("chat.post.deleted");

@@ -1,0 +1,49 @@
+import { useTranslation } from "react-i18next";
+import { Modal, StyleSheet } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import IconButton from "~/components/IconButton";
+import Zoomable from "~/components/Zoomable";
+import MessagePhoto from "./MessagePhoto";
+
+export default function PhotoViewer({ row, onDismiss }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={t("chat.photo")}
+      onRequestClose={onDismiss}
+    >
+      {/* On Android a modal is a window of its own, outside the app's gesture root. */}
+      <GestureHandlerRootView testID="photo-viewer" style={styles.viewer}>
+        <Zoomable>
+          <MessagePhoto
+            row={row}
+            contentFit="contain"
+            allowDownscaling={false}
+            draggable={false}
+          />
+        </Zoomable>
+        <IconButton
+          icon="close"
+          label={t("common.close")}
+          color="white"
+          style={[styles.close, { top: insets.top + 8 }]}
+          onPress={onDismiss}
+        />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewer: { flex: 1, backgroundColor: "black" },
+  close: {
+    position: "absolute",
+    left: 8,
+    borderRadius: 22,
+    backgroundColor: "rgba(0, 0, 0, 0.6)",
+  },
+});

@@ -1,0 +1,69 @@
+import { MINUTE } from "@lost-pet-map/core";
+import { stateOfQueued, stateOfSent } from "~/stores/conversationRules";
+
+const RUN_GAP_MS = 5 * MINUTE;
+
+const dayOf = (time) => new Date(time).toDateString();
+
+// One's own message keeps its key from the outbox to the server, and so its place.
+const keyOf = (isMine, clientId) => `${isMine ? "mine" : "theirs"}:${clientId}`;
+
+function fromMessage(message, { other, otherReadSeq }) {
+  const isMine = message.senderId !== other.id;
+  return {
+    type: "message",
+    key: keyOf(isMine, message.clientId),
+    isMine,
+    seq: message.seq,
+    text: message.text,
+    // Their photos went with their account, whatever this device remembers.
+    imageUrl: other.deleted && !isMine ? null : message.imageUrl,
+    time: Date.parse(message.sentAt),
+    state: isMine ? stateOfSent(message, otherReadSeq) : null,
+  };
+}
+
+const fromEntry = (entry) => ({
+  type: "message",
+  key: keyOf(true, entry.clientId),
+  isMine: true,
+  entry,
+  text: entry.payload.text,
+  photoRef: entry.payload.photoRef,
+  time: entry.createdAt,
+  state: stateOfQueued(entry),
+});
+
+/**
+ * The list's rows: the messages, then those still in the outbox, with a row for each new day
+ * and one before the first incoming message past `unreadAfter`. No row's look depends on what
+ * is above it, so that loading older messages moves nothing.
+ */
+export function buildRows({ chat, messages, queued, unreadAfter }) {
+  const sent = messages.map((message) => fromMessage(message, chat));
+  const sentKeys = new Set(sent.map(({ key }) => key));
+  const bubbles = [
+    ...sent,
+    ...queued.map(fromEntry).filter(({ key }) => !sentKeys.has(key)),
+  ];
+  const firstSeq = messages[0]?.seq ?? 1;
+  const firstUnread =
+    unreadAfter + 1 >= firstSeq &&
+    sent.find(({ isMine, seq }) => !isMine && seq > unreadAfter);
+
+  const rows = firstSeq === 1 ? [{ type: "start", key: "start" }] : [];
+  let latest = firstSeq === 1 ? 0 : bubbles[0].time;
+  bubbles.forEach((bubble, at) => {
+    const { key, time, isMine } = bubble;
+    if (time > latest && dayOf(time) !== dayOf(latest))
+      rows.push({ type: "day", key: `day:${key}`, time });
+    latest = Math.max(latest, time);
+    if (bubble === firstUnread) rows.push({ type: "unread", key: "unread" });
+    const next = bubbles[at + 1];
+    rows.push({
+      ...bubble,
+      endsRun: next?.isMine !== isMine || next.time - time > RUN_GAP_MS,
+    });
+  });
+  return rows;
+}

@@ -1,0 +1,51 @@
+import {
+  chatKeyOf,
+  stateOfQueued,
+  stateOfSent,
+} from "~/stores/conversationRules";
+
+function fromConversation(conversation) {
+  const { id, post, other, lastMessage, otherReadSeq } = conversation;
+  const isMine = lastMessage && lastMessage.senderId !== other.id;
+  return {
+    key: chatKeyOf(conversation),
+    params: { conversationId: id },
+    id,
+    post,
+    other,
+    message: lastMessage,
+    state: isMine ? stateOfSent(lastMessage, otherReadSeq) : null,
+    time: Date.parse(conversation.lastMessageAt ?? conversation.createdAt),
+    unreadCount: conversation.unreadCount,
+  };
+}
+
+const notStarted = ({ lane, payload: { chat } }) => ({
+  ...chat,
+  key: lane,
+  params: { postId: chat.postId },
+  time: 0,
+  unreadCount: 0,
+});
+
+/** The rows of Chats, latest first, with the messages that are still in the outbox. */
+export function listChats(conversations, queued, blockedIds) {
+  const rows = new Map(
+    conversations.map(fromConversation).map((row) => [row.key, row]),
+  );
+  for (const entry of queued) {
+    const row = rows.get(entry.lane) ?? notStarted(entry);
+    // An old refusal must not cover what was said since.
+    if (entry.refusal && entry.createdAt < row.time) continue;
+    const time = Math.max(row.time, entry.createdAt);
+    rows.set(row.key, {
+      ...row,
+      message: entry.payload,
+      state: stateOfQueued(entry),
+      time,
+    });
+  }
+  return [...rows.values()]
+    .filter(({ other }) => !blockedIds.has(other.id))
+    .sort((a, b) => b.time - a.time);
+}

@@ -1,0 +1,20 @@
+import { create } from "zustand";
+import { bindToAccount } from "~/storage/account";
+import { ACCOUNT_KEYS } from "~/storage/keys";
+
+/** What was typed in each chat and not sent, by the chat's key. */
+const useTexts = create(() => ({ texts: {} }));
+bindToAccount(useTexts, { key: ACCOUNT_KEYS.unsentTexts, fields: ["texts"] });
+
+export const useUnsentText = (key) => useTexts(({ texts }) => texts[key] ?? "");
+
+export function setUnsentText(key, text) {
+  const { [key]: _old, ...others } = useTexts.getState().texts;
+  useTexts.setState({ texts: text ? { ...others, [key]: text } : others });
+}
+
+/** Clears what was sent, and keeps whatever was typed while it was being stored. */
+export function clearSentText(key, sent) {
+  const text = useTexts.getState().texts[key] ?? "";
+  if (text.startsWith(sent)) setUnsentText(key, text.slice(sent.length));
+}
