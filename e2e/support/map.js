@@ -13,8 +13,11 @@ export const at = (km, bearing = 0) => travel(SAO_PAULO, km, bearing);
 export const seed = async (server, posts) =>
   seedPosts(server.app, posts, { photo: await jpeg() });
 
-export const pins = (page, category = "") =>
-  page.getByTestId(new RegExp(`^pin-${category}`));
+/** The unmerged pins, or those of one look: "lost", "located", "found-cat". */
+export const pins = (page, look) =>
+  page.locator(
+    `[data-testid^="pin-"]${look ? `[data-sprite^="${look}"]` : ""}`,
+  );
 
 /** Map and List both stay mounted, so what they share is looked for on one of them. */
 export const onMap = (page) => page.getByTestId("map-screen");

@@ -32,8 +32,13 @@ export default function Chip({
           selected && { backgroundColor: fill, borderColor: fill },
         ]}
       >
-        {icon && (
-          <Icon name={icon} size={18} color={selected ? onFill : color} />
+        {icon && color && (
+          <View style={[styles.disc, { backgroundColor: color }]}>
+            <Icon name={icon} size={15} color={onFill} />
+          </View>
+        )}
+        {icon && !color && (
+          <Icon name={icon} size={18} color={selected ? onFill : undefined} />
         )}
         <Text
           variant="labelMedium"
@@ -61,4 +66,5 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   label: { flexShrink: 1 },
+  disc: { marginLeft: -6, marginRight: 1, padding: 4, borderRadius: 99 },
 }));

@@ -31,10 +31,10 @@ export default {
     backdrop: "rgba(0, 0, 0, 0.65)",
   },
   map: {
-    land: "#20252c",
-    water: "#0e1c2c",
+    land: "#252b33",
+    water: "#0d1b2b",
     line: "#41505f",
-    grid: "#343b45",
+    grid: "#3a424d",
     label: "#a3b0c2",
   },
   raisedSurface: "#26282c",

@@ -10,7 +10,11 @@ export { CATEGORY_ICONS, PET_COLORS, SPECIES_ICONS } from "./pets";
 
 export const TOUCH_TARGET = 44;
 export const RADIUS = 12;
-export const FLOATING = { boxShadow: "0 2px 8px rgba(16, 28, 46, 0.22)" };
+// The pale edge is what sets it off from a dark map.
+export const FLOATING = {
+  boxShadow:
+    "0 0 0 1px rgba(255, 255, 255, 0.16), 0 2px 8px rgba(16, 28, 46, 0.22)",
+};
 
 export const AVATAR_COLORS = [
   "#5f3dc4",

@@ -12,7 +12,7 @@ export default function MapButtons({
   locating,
   atDevice,
   onLocate,
-  withZoom = true,
+
   style,
 }) {
   const { t } = useTranslation();
@@ -21,23 +21,21 @@ export default function MapButtons({
   const { zoom } = camera.view;
   return (
     <View style={[styles.column, style]}>
-      {withZoom && (
-        <View style={styles.group}>
-          <IconButton
-            icon="magnify-plus-outline"
-            label={t("map.zoomIn")}
-            disabled={zoom >= ZOOM.max}
-            onPress={() => camera.moveTo({ zoom: zoom + 1 })}
-          />
-          <View style={styles.rule} />
-          <IconButton
-            icon="magnify-minus-outline"
-            label={t("map.zoomOut")}
-            disabled={zoom <= ZOOM.min}
-            onPress={() => camera.moveTo({ zoom: zoom - 1 })}
-          />
-        </View>
-      )}
+      <View style={styles.group}>
+        <IconButton
+          icon="magnify-plus-outline"
+          label={t("map.zoomIn")}
+          disabled={zoom >= ZOOM.max}
+          onPress={() => camera.moveTo({ zoom: zoom + 1 })}
+        />
+        <View style={styles.rule} />
+        <IconButton
+          icon="magnify-minus-outline"
+          label={t("map.zoomOut")}
+          disabled={zoom <= ZOOM.min}
+          onPress={() => camera.moveTo({ zoom: zoom - 1 })}
+        />
+      </View>
       <Touchable
         role="button"
         aria-label={t("map.toDevice")}

@@ -25,17 +25,15 @@ const toCamera = (camera) => ({
 
 // Images only, since Android clips markers made of views. A count is one image for each digit.
 function layersOf({ sprite, count = "" }) {
-  const digits = [...String(count)];
-  return [
-    { sprite, anchor: SPRITES[sprite].anchor },
-    ...digits.map((digit, at) => {
-      const shift = (at - (digits.length - 1) / 2) * DIGIT_WIDTH;
-      return {
-        sprite: `digit-${digit}`,
-        anchor: { x: 0.5 - shift / SPRITES[`digit-${digit}`].width, y: 0.5 },
-      };
-    }),
-  ];
+  const { anchor, width } = SPRITES[sprite];
+  const digits = [...String(count)].map((digit, at, { length }) => ({
+    sprite: `digit-${digit}`,
+    anchor: {
+      ...anchor,
+      x: anchor.x - ((at - (length - 1) / 2) * DIGIT_WIDTH) / width,
+    },
+  }));
+  return [{ sprite, anchor }, ...digits];
 }
 
 const drawMarker = (marker, order) =>
@@ -118,6 +116,7 @@ function GoogleSurface({ camera, markers, circle, still, onPress }) {
             radius={circle.radiusKm * 1000}
             strokeColor={primary}
             strokeWidth={2}
+            fillColor="transparent"
           />
           <Circle
             center={toCoordinate(circle)}

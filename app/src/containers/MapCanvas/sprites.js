@@ -9,7 +9,7 @@ const DEVICE_BLUE = "#1a73e8";
 const CHOSEN_SCALE = 1.3;
 const DISC_SIZE = 48;
 
-export const DIGIT_WIDTH = 8.4;
+export const DIGIT_WIDTH = 7.7;
 
 const disc = (x, y, radius, fill, more = "") =>
   `<circle cx="${x}" cy="${y}" r="${radius}" fill="${fill}" ${more}/>`;
@@ -26,18 +26,18 @@ const sprite = ([width, height], anchor, draw, scale = 1) => ({
 const round = (draw) =>
   sprite([DISC_SIZE, DISC_SIZE], { x: 0.5, y: 0.5 }, draw);
 
+// Every pin stands on its point with its head at one height, so one spacing keeps them all apart.
+const standing = (draw, scale) =>
+  sprite([48, 54], { x: 0.5, y: 51 / 54 }, draw, scale);
+const body = (outline, color) =>
+  `<ellipse cx="24" cy="51" rx="6" ry="2.4" fill="${INK}" opacity=".28"/>
+  <path d="${outline}" transform="translate(0 .8)" fill="none" stroke="${INK}" stroke-width="4.4" stroke-linejoin="round" opacity=".16"/>
+  <path d="${outline}" fill="${color}" stroke="${WHITE}" stroke-width="2.2" stroke-linejoin="round"/>`;
+
 const DROP = "M24 50C21 44 7 37 7 23a17 17 0 0 1 34 0c0 14-14 21-17 27z";
+const BALLOON = "M24 50l-6-7.2a19.7 19.7 0 1 1 12 0z";
 const drop = (color, face, scale) =>
-  sprite(
-    [48, 54],
-    { x: 0.5, y: 51 / 54 },
-    (
-      pen,
-    ) => `<ellipse cx="24" cy="51" rx="6" ry="2.4" fill="${INK}" opacity=".28"/>
-      <path d="${DROP}" transform="translate(0 .8)" fill="none" stroke="${INK}" stroke-width="4.4" stroke-linejoin="round" opacity=".16"/>
-      <path d="${DROP}" fill="${color}" stroke="${WHITE}" stroke-width="2.2" stroke-linejoin="round"/>${face(pen)}`,
-    scale,
-  );
+  standing((pen) => body(DROP, color) + face(pen), scale);
 
 function petSprites(name, color, badge) {
   return SPECIES.flatMap((species) => {
@@ -54,7 +54,7 @@ function petSprites(name, color, badge) {
 
 // Equal arcs, whatever the shares, so that one lost pet among a hundred others still shows.
 function ring(categories) {
-  const radius = 17.5;
+  const radius = 16.3;
   const arc = (2 * Math.PI * radius) / categories.length;
   const gap = categories.length > 1 ? 2 : 0;
   const arcs = categories.map((category, at) =>
@@ -66,12 +66,7 @@ function ring(categories) {
       `stroke="${PET_COLORS[category]}" stroke-width="5" stroke-dasharray="${arc - gap} 200" transform="rotate(${(360 * at) / categories.length - 87} 24 24)"`,
     ),
   );
-  return round(
-    () =>
-      disc(24, 24.8, 23, INK, 'opacity=".18"') +
-      disc(24, 24, 22, WHITE) +
-      arcs.join(""),
-  );
+  return standing(() => body(BALLOON, WHITE) + arcs.join(""));
 }
 
 const MIXES = CATEGORIES.reduce(
@@ -86,7 +81,7 @@ const MIXES = CATEGORIES.reduce(
 export const ringSprite = (categories) => `ring-${categories.join("-")}`;
 export const pinSprite = ({ category, species, status }, chosen) =>
   `${status === "found" ? "located" : category}-${species}${chosen ? "-chosen" : ""}`;
-export const drawCount = (pen, count) => pen.number(count, 24, 24, 14, INK);
+export const drawCount = (pen, count) => pen.number(count, 24, 24, 13.5, INK);
 
 export const SPRITES = Object.fromEntries([
   ...CATEGORIES.flatMap((category) =>
@@ -96,7 +91,7 @@ export const SPRITES = Object.fromEntries([
   ...MIXES.map((mix) => [ringSprite(mix), ring(mix)]),
   ...[..."0123456789"].map((digit) => [
     `digit-${digit}`,
-    round((pen) => drawCount(pen, digit)),
+    standing((pen) => drawCount(pen, digit)),
   ]),
   [
     "spot",

@@ -61,7 +61,8 @@ export default function RadiusSlider({ value, onChange, onCommit }) {
       {/* The slider itself knows no keyboard, and would read out a share in place of kilometres. */}
       <View
         accessible
-        role="slider"
+        // With role="slider", iOS would not let VoiceOver adjust it.
+        accessibilityRole="adjustable"
         tabIndex={0}
         testID="radius-slider"
         aria-label={t("map.distance.label")}

@@ -52,7 +52,7 @@ function SpeciesFilter() {
 }
 
 function Summary({ results }) {
-  const { search, radiusKm, posts, state, complete, capped, savedAt } = results;
+  const { radiusKm, posts, state, complete, capped, savedAt } = results;
   const { t } = useTranslation();
   const styles = useStyles();
   const now = useMinute();
@@ -71,7 +71,6 @@ function Summary({ results }) {
   );
 
   function note() {
-    if (!search) return null;
     if (state === "loading") return t("map.results.searching");
     if (state !== "ready" && savedAt && posts.length > 0)
       return t(`map.results.${complete ? "saved" : "partial"}`, {

@@ -65,7 +65,7 @@ export default function List({ navigation }) {
 
   return (
     <View testID="list-screen" style={styles.screen}>
-      <CategoryChips />
+      {search && <CategoryChips />}
       <FlashList
         ref={list}
         testID="post-list"
@@ -87,13 +87,13 @@ export default function List({ navigation }) {
           ) : null
         }
       />
-      <SearchPanel results={results} />
+      {search && <SearchPanel results={results} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
+  screen: { flex: 1, paddingTop: 4 },
   item: { marginHorizontal: 12, marginBottom: 8 },
   end: { padding: 16, paddingTop: 8, textAlign: "center" },
 });

@@ -2,25 +2,27 @@ import { FlashList } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Button from "~/components/Button";
+import FieldNote from "~/components/FieldNote";
 import Sheet from "~/components/Sheet";
 import PostRow from "~/containers/PostRow";
 
 const ROW_HEIGHT = 104;
 
-/** The posts at one spot, which no zoom can part. */
-export default function PileSheet({ posts, onOpen, onDismiss }) {
+/** The posts at one spot, which no zoom can part. `cut`: the cap may have left some out. */
+export default function PileSheet({ posts, cut, onOpen, onDismiss }) {
   const { t } = useTranslation();
   const window = useWindowDimensions();
   const height = Math.min(
     posts.length * ROW_HEIGHT * window.fontScale,
-    window.height * 0.6,
+    window.height * 0.55,
   );
   return (
     <Sheet
       testID="pile-sheet"
-      title={t("map.pile", { count: posts.length })}
+      title={t(cut ? "map.pileCut" : "map.pile", { count: posts.length })}
       onDismiss={onDismiss}
     >
+      {cut && <FieldNote hint={t("map.results.cappedHint")} />}
       <View style={[styles.list, { height }]}>
         <FlashList
           nestedScrollEnabled

@@ -3,7 +3,7 @@ import Supercluster from "supercluster";
 import { frameCircle, WORLD_POINTS, ZOOM } from "~/containers/MapCanvas/camera";
 
 /** Pins closer than this on screen would cover each other. */
-export const PIN_SPACING = 42;
+const PIN_SPACING = 40;
 const OPENED_MARGIN = { x: 48, y: 90 };
 
 function mergeOnce(groups, zoom) {

@@ -25,7 +25,7 @@ export default function MapScene() {
   const { search, radiusKm, shownKm, posts } = results;
   const { camera, away } = useSearchCamera(radiusKm);
   const { view, size, moveTo } = camera;
-  const locating = useDevice((device) => device.locating);
+  const { locating, letDown } = useDevice();
   const fromDevice = useSearch(({ centre }) => centre?.fromDevice);
 
   // Ids, so that the card and the pile follow each change to their posts.
@@ -64,7 +64,7 @@ export default function MapScene() {
         onPress={close}
       >
         <View style={styles.overlay}>
-          <CategoryChips />
+          {search && <CategoryChips />}
           {away && (
             <Button
               icon="map-search-outline"
@@ -75,13 +75,18 @@ export default function MapScene() {
             </Button>
           )}
           <View style={styles.foot}>
-            <MapButtons
-              camera={camera}
-              locating={locating}
-              atDevice={fromDevice && !away}
-              onLocate={goToDevice}
-            />
-            {!away && <SearchNotice results={results} style={FLOATING} />}
+            {!(letDown && search) && (
+              <MapButtons
+                camera={camera}
+                locating={locating}
+                atDevice={fromDevice && !away}
+                onLocate={goToDevice}
+              />
+            )}
+            {/* While the user looks elsewhere, a word on the old area would only be in the way. */}
+            {(!away || letDown) && (
+              <SearchNotice results={results} style={FLOATING} />
+            )}
           </View>
         </View>
       </MapCanvas>
@@ -92,10 +97,15 @@ export default function MapScene() {
           onClose={close}
         />
       ) : (
-        <SearchPanel results={results} />
+        search && <SearchPanel results={results} />
       )}
       {focused && openedPosts.length > 1 && (
-        <PileSheet posts={openedPosts} onOpen={openPost} onDismiss={close} />
+        <PileSheet
+          posts={openedPosts}
+          cut={results.capped && opened.has(posts.at(-1).id)}
+          onOpen={openPost}
+          onDismiss={close}
+        />
       )}
     </View>
   );
@@ -104,7 +114,12 @@ export default function MapScene() {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   overlay: { position: "absolute", inset: 0, pointerEvents: "box-none" },
-  searchHere: { ...FLOATING, alignSelf: "center", borderRadius: 24 },
+  searchHere: {
+    ...FLOATING,
+    marginTop: 4,
+    alignSelf: "center",
+    borderRadius: 24,
+  },
   foot: {
     flex: 1,
     justifyContent: "flex-end",

@@ -11,7 +11,7 @@ const pinMarker = (post, chosen, t) => ({
   lat: post.lat,
   lng: post.lng,
   sprite: pinSprite(post, chosen),
-  testID: `pin-${post.category}`,
+  testID: `pin-${post.id}`,
   label: [
     t(
       post.status === "open"

@@ -7,7 +7,7 @@ import { inView } from "./createMap.web";
 import { groundLabel } from "./label.web";
 
 const RING_STEPS_KM = [0.05, 0.1, 0.2, 0.5, 1, 2, 5, 10, 20, 50];
-const RING_GAP_POINTS = 44;
+const RING_GAP_POINTS = 30;
 const MAX_RINGS = 12;
 
 /** Round distances inside the circle. With no streets, they are how one reads how far a pet is. */
@@ -42,9 +42,10 @@ export function addCircle(map) {
       ).addTo(group);
 
     ring(circle.filledKm, "pet-map-fill");
-    for (const km of MAPS_KEY ? [] : ringsWithin(circle, map.getZoom())) {
+    const ringsKm = MAPS_KEY ? [] : ringsWithin(circle, map.getZoom());
+    for (const [at, km] of ringsKm.entries()) {
       ring(km, "pet-map-ring");
-      label(km, "pet-map-distance");
+      if (ringsKm.length < 4 || at % 2 === 1) label(km, "pet-map-distance");
     }
     ring(circle.radiusKm, "pet-map-edge");
     label(circle.radiusKm, "pet-map-radius");

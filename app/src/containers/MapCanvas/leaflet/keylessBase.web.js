@@ -12,6 +12,8 @@ import { groundLabel } from "./label.web";
 // The coasts are right to about a kilometre. Closer in they fade, or a seafront would lie in the sea.
 const COAST_FADE = { from: 11.5, to: 14 };
 const LABELS_PAUSE_MS = 200;
+const NAME_POINTS = { letter: 7.5, line: 28 };
+const MAJOR_NAMES = 3;
 
 let rings = null;
 let loading = null;
@@ -56,6 +58,32 @@ function drawSea(map, sea) {
     .bringToBack();
 }
 
+/** Draws the names in order, leaving out each that would touch an earlier one or the map's edge. */
+function writeNames(map, names, places) {
+  const view = L.bounds([0, 0], map.getSize());
+  const taken = [];
+  names.clearLayers();
+  for (const place of places) {
+    const position = inView(map, place);
+    const middle = map.latLngToContainerPoint(position);
+    const half = [
+      (place.name.length * NAME_POINTS.letter) / 2,
+      NAME_POINTS.line / 2,
+    ];
+    const box = L.bounds(middle.subtract(half), middle.add(half));
+    if (!view.contains(box) || taken.some((other) => other.overlaps(box)))
+      continue;
+    taken.push(box);
+    names.addLayer(
+      groundLabel(
+        position,
+        place.name,
+        taken.length <= MAJOR_NAMES ? "pet-map-major" : "",
+      ),
+    );
+  }
+}
+
 /** Bundled coasts and borders, and place names from our server. It gives the way to remove them. */
 export function addKeylessBase(map) {
   const sea = L.polygon([], { className: "pet-map-sea", interactive: false });
@@ -74,17 +102,7 @@ export function addKeylessBase(map) {
     const own = (lastAsked = boxOf(map.getBounds()));
     // Names are a nicety: on a failure the old ones stay.
     const { places } = await api.get("/geo/labels", own).catch(() => ({}));
-    if (!places || own !== lastAsked) return;
-    names.clearLayers();
-    places.forEach((place, rank) =>
-      names.addLayer(
-        groundLabel(
-          inView(map, place),
-          place.name,
-          rank < 3 ? "pet-map-major" : "",
-        ),
-      ),
-    );
+    if (places && own === lastAsked) writeNames(map, names, places);
   }, LABELS_PAUSE_MS);
 
   function draw() {

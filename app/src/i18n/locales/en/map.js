@@ -13,6 +13,7 @@ export default {
   closeCard: "Close the preview",
   merged: "{{count}} pets: {{mix}}",
   pile: "{{count}} pets at this spot",
+  pileCut: "{{count}}+ pets at this spot",
   distance: {
     label: "Search distance",
     less: "Shorter distance",

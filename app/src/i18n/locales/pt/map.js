@@ -13,6 +13,7 @@ export default {
   closeCard: "Fechar a prévia",
   merged: "{{count}} pets: {{mix}}",
   pile: "{{count}} pets neste ponto",
+  pileCut: "{{count}}+ pets neste ponto",
   distance: {
     label: "Distância da busca",
     less: "Diminuir a distância",
