@@ -30,6 +30,7 @@ export function addJobQueue(app) {
   // Passes overlap, so that one that waits on a slow mail server holds up no other job.
   const passes = new Set();
   let lookedSincePoll = false;
+  const runs = new Set();
 
   const postpone = (job, changes) =>
     app.db.updateTable("jobs").set(changes).where("id", "=", job.id);
@@ -62,6 +63,12 @@ export function addJobQueue(app) {
     return app.db.deleteFrom("jobs").where("id", "=", job.id).execute();
   }
 
+  function track(job) {
+    const entry = { kind: job.kind, done: run(job) };
+    runs.add(entry);
+    return entry.done.finally(() => runs.delete(entry));
+  }
+
   async function drain(names = [...kinds.keys()]) {
     while (!closing) {
       lookedSincePoll = true;
@@ -74,7 +81,7 @@ export function addJobQueue(app) {
         .limit(BATCH)
         .execute();
       if (due.length === 0) return;
-      const outcomes = await Promise.allSettled(due.map(run));
+      const outcomes = await Promise.allSettled(due.map(track));
       const failure = outcomes.find(({ status }) => status === "rejected");
       if (failure) throw failure.reason;
       // SQLite answers without ever giving way to the sockets.
@@ -117,7 +124,12 @@ export function addJobQueue(app) {
       return allPasses();
     },
     /** The same for one kind, without waiting for the others. */
-    runKind: (kind) => startPass([kind]),
+    async runKind(kind) {
+      await startPass([kind]);
+      // Another pass may have claimed some of them first.
+      const others = [...runs].filter((entry) => entry.kind === kind);
+      await Promise.allSettled(others.map((entry) => entry.done));
+    },
   };
   app.decorate("jobs", jobs);
 

@@ -87,3 +87,21 @@ test("a job whose server died is taken over when its lease ends", async (t) => {
   await runAfter(server, 0);
   assert.deepEqual(runs, ["stuck", "stuck"]);
 });
+
+test("running one kind waits for its jobs that the poll had already claimed", async (t) => {
+  const server = await startServer(t);
+  const signals = new EventEmitter();
+  const order = [];
+  record(server, async () => {
+    signals.emit("started");
+    await once(signals, "release");
+    order.push("job");
+  });
+  await Promise.all([once(signals, "started"), add(server, "claimed")]);
+
+  const waited = server.app.jobs.runKind("test").then(() => order.push("wait"));
+  await server.signIn();
+  signals.emit("release");
+  await waited;
+  assert.deepEqual(order, ["job", "wait"]);
+});
