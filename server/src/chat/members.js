@@ -2,10 +2,11 @@ import { sql } from "kysely";
 import { eitherHasBlocked } from "../accounts/index.js";
 import { Refusal } from "../plugins/errors.js";
 
-/** SQL for the member of a row of `conversations` who is not `userId`. */
+/** SQL for whom `userId` talks to in a row of `conversations`: null if they are not in it. */
 export const otherMember = (userId) =>
-  sql`case when conversations."posterId" = ${userId}
-    then conversations."requesterId" else conversations."posterId" end`;
+  sql`case ${userId}
+    when conversations."posterId" then conversations."requesterId"
+    when conversations."requesterId" then conversations."posterId" end`;
 
 /** SQL that is true for the rows of `conversations` that `userId` is in. */
 export const isMember = (userId) =>
@@ -51,9 +52,7 @@ export function selectStandings(db, eventTable) {
         .on("me.suspendedAt", "is", null)
         .on("me.deletedAt", "is", null),
     )
-    .leftJoin("conversations", (join) =>
-      join.onRef("conversations.id", "=", "event.channelId").on(isMember(me)),
-    )
+    .leftJoin("conversations", "conversations.id", "event.channelId")
     .leftJoin("users as other", (join) =>
       join.on("other.id", "=", otherMember(me)),
     )

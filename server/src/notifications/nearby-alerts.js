@@ -2,11 +2,14 @@ import { DAY, isOnMap, QUOTAS } from "@lost-pet-map/core";
 import { sql } from "kysely";
 import { eitherHasBlocked } from "../accounts/index.js";
 import { groupCommits } from "../database/group-commit.js";
-import { asIdSet, asTable, lockRows } from "../database/sets.js";
+import { lock } from "../database/index.js";
+import { asIdSet, asTable } from "../database/sets.js";
 import { userRoom } from "../realtime/index.js";
 import { findNeighbours } from "./neighbours.js";
 
 const ALERT_JOB = "nearby-alerts";
+// One lock for all alerts. Locking their users instead would hold up those users' chats.
+const ALERTS_LOCK = "nearby-alerts";
 // Bounds what piles up for someone who never comes back.
 const PENDING_LIFETIME_MS = 30 * DAY;
 
@@ -17,7 +20,7 @@ export const queueNearbyAlerts = (app, trx, post) =>
 /** Stores an alert for each of these users who may still get one today. Gives their ids. */
 async function raise(trx, post, userIds, now) {
   const { max, windowMs } = QUOTAS.nearbyAlerts;
-  await lockRows(trx, "users", userIds);
+  await lock(trx, ALERTS_LOCK);
   await trx
     .deleteFrom("nearbyAlerts")
     .where("userId", "in", asIdSet(trx, userIds))
@@ -63,7 +66,7 @@ async function raise(trx, post, userIds, now) {
 
 /** Marks these users' pending alerts as delivered, and gives the events for those that still matter. */
 async function takePending(trx, userIds) {
-  await lockRows(trx, "users", userIds);
+  await lock(trx, ALERTS_LOCK);
   const taken = await trx
     .updateTable("nearbyAlerts")
     .set({ pending: 0 })

@@ -2,6 +2,7 @@ import { RADIUS_KM } from "@lost-pet-map/core";
 import { sql } from "kysely";
 import { lockAccount } from "../accounts/index.js";
 import { isPostgres } from "../database/index.js";
+import { lockRows } from "../database/sets.js";
 import { deleteDiscardedFiles, discardUploadsOf } from "../media/index.js";
 import { withdrawReports } from "../moderation/index.js";
 import { announceChange, holding } from "../posts/index.js";
@@ -64,6 +65,8 @@ async function erase(app, trx, userId) {
     .where("id", "=", userId)
     .execute();
 
+  // Sending a message locks the user and then its photo, so this must too.
+  await lockRows(trx, "users", [userId]);
   await lockAffectedPosts(trx, userId);
   await withdrawReports(trx, userId);
   const posts = await trx
