@@ -3,6 +3,8 @@ import { POSTS_PER_SAMPLE } from "./density.js";
 
 // A cover reaches a little past its circle, so that rounding loses no post on the edge.
 const MARGIN_KM = 1e-6;
+// Cells narrow towards a pole, where a small circle would touch tens of thousands.
+const MAX_CUTS = 64;
 // Starting one more index scan costs about as much as reading this many posts.
 const POSTS_PER_SEEK = 12;
 
@@ -71,7 +73,7 @@ export function planSearch(area, sample, wanted, scansPerRange) {
       (postsIn(cell) > wanted / 10 && cell.farKm > radiusKm * 0.7));
 
   let coarse = new Set(cells);
-  while (coarse.size > 0) {
+  while (coarse.size > 0 && coarse.size <= MAX_CUTS) {
     const finer = [];
     for (const cell of cells) {
       if (coarse.has(cell)) finer.push(...split(cell, area, sample));
