@@ -11,7 +11,7 @@ import PhotoSourceButtons from "~/containers/PhotoSourceButtons";
 import { describeError } from "~/i18n/format";
 import { recoverPickedPhotos } from "~/photos";
 import { findDraft } from "~/stores/drafts";
-import { RADIUS, themedStyles } from "~/theme";
+import { SPECIES_ICONS, themedStyles } from "~/theme";
 import PhotoTile from "./PhotoTile";
 import StepTitle from "./StepTitle";
 import useChoice from "./useChoice";
@@ -45,7 +45,9 @@ export default function PhotosStep({ draftId, onPicking }) {
       </Text>
       {photos.length === 0 ? (
         <View style={styles.empty}>
-          <Icon name="image-plus-outline" size={56} />
+          <View style={styles.disc}>
+            <Icon name={SPECIES_ICONS[getValues("species")]} size={64} />
+          </View>
         </View>
       ) : (
         <View style={styles.grid}>
@@ -74,12 +76,10 @@ export default function PhotosStep({ draftId, onPicking }) {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  empty: {
-    flexGrow: 1,
-    minHeight: 96,
-    alignItems: "center",
-    justifyContent: "center",
-    borderRadius: RADIUS,
+  empty: { flexGrow: 1, alignItems: "center", justifyContent: "center" },
+  disc: {
+    padding: 24,
+    borderRadius: 56,
     backgroundColor: colors.surfaceVariant,
   },
   grid: { flexDirection: "row", flexWrap: "wrap", margin: -4 },

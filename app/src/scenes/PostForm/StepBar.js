@@ -27,7 +27,8 @@ const useStyles = themedStyles(({ colors }) => ({
     alignItems: "center",
     gap: 4,
     paddingHorizontal: 12,
-    paddingTop: 10,
+    paddingTop: 8,
+    paddingBottom: 4,
   },
   part: {
     flex: 1,

@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
@@ -28,6 +28,7 @@ export default function Wizard({ id, post, onStartOver, onEdited }) {
     useDraftForm(id, post);
   const [asksToDiscard, setAsksToDiscard] = useState(false);
   const [isPicking, setPicking] = useState(false);
+  const scroller = useRef(null);
   const Step = STEPS[step];
 
   useStepBack(step > 0 ? () => goTo(step - 1) : null);
@@ -41,13 +42,23 @@ export default function Wizard({ id, post, onStartOver, onEdited }) {
     [id],
   );
 
+  // A text field comes into view by taking the focus. The choices are at either end of their step.
+  function showError() {
+    const isInvalid = (name) => form.getFieldState(name).invalid;
+    const failed = STEP_FIELDS[step].filter(isInvalid);
+    if (["category", "size"].includes(failed[0]))
+      scroller.current?.scrollTo({ y: 0 });
+    else if (["species", "photoUrls", "lat"].includes(failed[0]))
+      scroller.current?.scrollToEnd();
+  }
+
   async function next() {
     const names = STEP_FIELDS[step];
     // Touched fields are checked again as they change.
     names.forEach((name) =>
       form.setValue(name, form.getValues(name), { shouldTouch: true }),
     );
-    if (!(await form.trigger(names, { shouldFocus: true }))) return;
+    if (!(await form.trigger(names, { shouldFocus: true }))) return showError();
     Keyboard.dismiss();
     goTo(step + 1);
   }
@@ -66,8 +77,10 @@ export default function Wizard({ id, post, onStartOver, onEdited }) {
         showToast(t("form.editState.offline"));
       onEdited();
     },
-    (errors) =>
-      goTo(STEP_FIELDS.findIndex((names) => names.some((one) => errors[one]))),
+    (errors) => {
+      goTo(STEP_FIELDS.findIndex((names) => names.some((one) => errors[one])));
+      showError();
+    },
   );
 
   const isLast = step === LAST_STEP;
@@ -76,6 +89,7 @@ export default function Wizard({ id, post, onStartOver, onEdited }) {
       <StepBar step={step} steps={STEPS.length} />
       <Page
         key={step}
+        ref={scroller}
         footer={
           <View style={styles.buttons}>
             {!isLast && (

@@ -6,7 +6,7 @@ import { localMoment } from "~/i18n/format";
 export const STEP_FIELDS = [
   ["category", "species"],
   ["photoUrls"],
-  ["description", "size", "sex", "eventDate", "breed", "color", "traits"],
+  ["size", "description", "sex", "eventDate", "breed", "color", "traits"],
   ["lat", "lng"],
 ];
 export const LAST_STEP = STEP_FIELDS.length - 1;
