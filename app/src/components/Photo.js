@@ -1,7 +1,8 @@
 import { Image } from "expo-image";
-import { useMemo } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { absoluteUrl } from "~/network/address";
 import { authHeaders } from "~/network/credentials";
+import { resync } from "~/network/socket";
 import { followAccount } from "~/storage/account";
 import { useTheme } from "~/theme";
 
@@ -16,6 +17,13 @@ followAccount({
  */
 export default function Photo({ url, isPrivate, label = "", style, ...props }) {
   const { colors } = useTheme();
+  // One that failed for want of a signal is fetched again once the server answers.
+  const [{ tries, failed }, setFetch] = useState({ tries: 0 });
+  useEffect(
+    () =>
+      failed ? resync.on(() => setFetch({ tries: tries + 1 })) : undefined,
+    [failed, tries],
+  );
   const source = useMemo(
     () =>
       url && {
@@ -26,6 +34,8 @@ export default function Photo({ url, isPrivate, label = "", style, ...props }) {
   );
   return (
     <Image
+      key={tries}
+      onError={() => setFetch({ tries, failed: true })}
       source={source}
       recyclingKey={url}
       cachePolicy="memory-disk"
