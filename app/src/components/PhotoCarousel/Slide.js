@@ -11,7 +11,7 @@ export default function Slide({ photo, isPrivate, label }) {
   return (
     <>
       {/* The thumbnail fills the margins, and stands in while a weak signal brings the photo. */}
-      <Photo {...thumbnail} blurRadius={16} style={StyleSheet.absoluteFill} />
+      <Photo {...thumbnail} blurRadius={16} style={styles.margins} />
       <Photo {...thumbnail} {...whole} />
       <Photo url={photo} isPrivate={isPrivate} label={label} {...whole} />
     </>
@@ -19,5 +19,7 @@ export default function Slide({ photo, isPrivate, label }) {
 }
 
 const styles = StyleSheet.create({
+  // Wider than the frame, which cuts off the blur's faded rim.
+  margins: { position: "absolute", inset: -32, backgroundColor: "transparent" },
   whole: { position: "absolute", inset: 0, backgroundColor: "transparent" },
 });

@@ -1,8 +1,9 @@
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Text } from "react-native-paper";
-import { PET_COLORS, RADIUS, TOUCH_TARGET } from "~/theme";
+import { PET_COLORS, RADIUS, themedStyles, TOUCH_TARGET } from "~/theme";
+import Icon from "../Icon";
 import IconButton from "../IconButton";
 import Pager from "./Pager";
 import Slide from "./Slide";
@@ -10,9 +11,10 @@ import Slide from "./Slide";
 const SCRIM = "rgba(0, 0, 0, 0.65)";
 
 /** A post's `photos`: paths on the server, or refs to files that wait to be uploaded. */
-export default function PhotoCarousel({ photos, isPrivate }) {
+export default function PhotoCarousel({ photos, isPrivate, isCompact }) {
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
+  const styles = useStyles();
   const pager = useRef(null);
   const [turnedTo, setTurnedTo] = useState(0);
   const total = photos.length;
@@ -31,8 +33,14 @@ export default function PhotoCarousel({ photos, isPrivate }) {
   return (
     <View
       testID="photo-carousel"
-      style={[styles.frame, { height: Math.min(width * 0.72, height * 0.34) }]}
+      style={[
+        styles.frame,
+        { height: Math.min(width * 0.72, height * (isCompact ? 0.24 : 0.34)) },
+      ]}
     >
+      <View style={styles.behind}>
+        <Icon name="paw" size={48} />
+      </View>
       <Pager ref={pager} onPage={setTurnedTo}>
         {photos.map((photo, index) => (
           <View key={photo} collapsable={false} style={styles.page}>
@@ -57,8 +65,18 @@ export default function PhotoCarousel({ photos, isPrivate }) {
   );
 }
 
-const styles = StyleSheet.create({
-  frame: { overflow: "hidden", borderRadius: RADIUS },
+const useStyles = themedStyles(({ colors }) => ({
+  frame: {
+    overflow: "hidden",
+    borderRadius: RADIUS,
+    backgroundColor: colors.surfaceVariant,
+  },
+  behind: {
+    position: "absolute",
+    inset: 0,
+    alignItems: "center",
+    justifyContent: "center",
+  },
   page: { flex: 1, overflow: "hidden" },
   arrow: {
     position: "absolute",
@@ -77,4 +95,4 @@ const styles = StyleSheet.create({
     color: PET_COLORS.onColor,
     backgroundColor: SCRIM,
   },
-});
+}));

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import Button from "~/components/Button";
 import Icon from "~/components/Icon";
+import Notice from "~/components/Notice";
 import Touchable from "~/components/Touchable";
 import { NextStepButton } from "~/containers/PostStatus";
 import { useConversations } from "~/stores/conversations";
@@ -56,6 +57,21 @@ export function OwnerActions({ post, onOpen }) {
   );
 }
 
+/** Tells those who are helping that they can stop. It sits by the buttons, to be seen at any scroll. */
+function News({ post }) {
+  const { t } = useTranslation();
+  if (post.status === "open") return null;
+  const news = post.status === "found" ? "located" : post.category;
+  return (
+    <Notice
+      testID="post-news"
+      tone="success"
+      title={t(`post.news.${news}.title`)}
+      text={t(`post.news.${news}.text`)}
+    />
+  );
+}
+
 export function VisitorActions({ post, onOpen }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -63,23 +79,26 @@ export function VisitorActions({ post, onOpen }) {
     Object.values(byId).some(({ postId }) => postId === post.id),
   );
   return (
-    <View style={styles.row}>
-      <SideAction icon="flag-outline" onPress={() => onOpen("report")}>
-        {t("post.actions.report")}
-      </SideAction>
-      <SideAction icon="share-variant" onPress={() => onOpen("share")}>
-        {t("post.actions.share")}
-      </SideAction>
-      {(post.status !== "resolved" || hasChat) && (
-        <Button
-          icon="chat"
-          style={styles.main}
-          onPress={() => navigation.navigate("Chat", { postId: post.id })}
-        >
-          {t("post.actions.message")}
-        </Button>
-      )}
-    </View>
+    <>
+      <News post={post} />
+      <View style={styles.row}>
+        <SideAction icon="flag-outline" onPress={() => onOpen("report")}>
+          {t("post.actions.report")}
+        </SideAction>
+        <SideAction icon="share-variant" onPress={() => onOpen("share")}>
+          {t("post.actions.share")}
+        </SideAction>
+        {(post.status !== "resolved" || hasChat) && (
+          <Button
+            icon="chat"
+            style={styles.main}
+            onPress={() => navigation.navigate("Chat", { postId: post.id })}
+          >
+            {t("post.actions.message")}
+          </Button>
+        )}
+      </View>
+    </>
   );
 }
 

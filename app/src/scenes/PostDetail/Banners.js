@@ -5,21 +5,6 @@ import Button from "~/components/Button";
 import Notice from "~/components/Notice";
 import { OwnerNotices, VisibilityNotice } from "~/containers/PostStatus";
 
-/** Tells those who are helping that they can stop. */
-function News({ post }) {
-  const { t } = useTranslation();
-  if (post.status === "open") return null;
-  const news = post.status === "found" ? "located" : post.category;
-  return (
-    <Notice
-      testID="post-news"
-      tone="success"
-      title={t(`post.news.${news}.title`)}
-      text={t(`post.news.${news}.text`)}
-    />
-  );
-}
-
 export default function Banners({ post, isMine, justPublished, onShare }) {
   const { t } = useTranslation();
   const asksToShare =
@@ -27,7 +12,6 @@ export default function Banners({ post, isMine, justPublished, onShare }) {
   return (
     <>
       <VisibilityNotice post={post} />
-      {!isMine && <News post={post} />}
       {asksToShare && (
         <Notice
           testID="just-published"

@@ -8,17 +8,15 @@ import Loading from "~/components/Loading";
 import PostRow from "~/containers/PostRow";
 import { MATCH_RADIUS_KM } from "~/stores/posts";
 import { themedStyles } from "~/theme";
-import useMatches from "./useMatches";
 
 const AT_FIRST = 3;
 const EACH_MORE = 10;
 
 /** "Found near you" under a Lost post, and "Lost near you" under a Found one. */
-export default function Matches({ post }) {
+export default function Matches({ post, matches, failed, ref }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
-  const { matches, failed } = useMatches(post);
   const [limit, setLimit] = useState(AT_FIRST);
   const say = (key) =>
     t(`post.matches.${post.category}.${key}`, { km: MATCH_RADIUS_KM });
@@ -30,7 +28,7 @@ export default function Matches({ post }) {
   }
 
   return (
-    <Card testID="matches" title={say("title")}>
+    <Card testID="matches" ref={ref} title={say("title")}>
       {matches || failed ? (
         <Text variant="bodyMedium">{note()}</Text>
       ) : (

@@ -58,57 +58,62 @@ async function open(member, post, params) {
   await screen.findByText(post.description, {}, PATIENT);
 }
 
-test("right after publishing, the owner shares the link inside the text, or the photo as a file", async () => {
-  const owner = await createMember();
-  const post = await publishAs(owner);
-  const share = jest.spyOn(Share, "share").mockResolvedValue({});
-  await open(owner, post, { justPublished: true });
+describe("Post Detail", () => {
+  // Before the account closes, which would update a mounted screen.
+  afterEach(() => screen.unmount());
 
-  await press("Share");
-  await press("Share the link");
-  expect(share).toHaveBeenCalledWith({
-    message: `Lost: Dog, ${post.areaName}\n${SERVER_URL}/p/${post.id}`,
+  test("right after publishing, the owner shares the link inside the text, or the photo as a file", async () => {
+    const owner = await createMember();
+    const post = await publishAs(owner);
+    const share = jest.spyOn(Share, "share").mockResolvedValue({});
+    await open(owner, post, { justPublished: true });
+
+    await press("Share");
+    await press("Share the link");
+    expect(share).toHaveBeenCalledWith({
+      message: `Lost: Dog, ${post.areaName}\n${SERVER_URL}/p/${post.id}`,
+    });
+
+    await press("Share");
+    File.downloadFileAsync.mockRejectedValueOnce(new Error("No signal"));
+    await press("Share the photo");
+    expect(screen.getByText(/Could not share/)).toBeOnTheScreen();
+    await press("Share the photo");
+    expect(File.downloadFileAsync.mock.lastCall[0]).toBe(
+      SERVER_URL + post.photoUrls[0],
+    );
+    expect(shareAsync).toHaveBeenCalledWith(
+      "file:///cache/pet.jpg",
+      expect.objectContaining({ mimeType: "image/jpeg" }),
+    );
   });
 
-  await press("Share");
-  File.downloadFileAsync.mockRejectedValueOnce(new Error("No signal"));
-  await press("Share the photo");
-  expect(screen.getByText(/Could not share/)).toBeOnTheScreen();
-  await press("Share the photo");
-  expect(File.downloadFileAsync.mock.lastCall[0]).toBe(
-    SERVER_URL + post.photoUrls[0],
-  );
-  expect(shareAsync).toHaveBeenCalledWith(
-    "file:///cache/pet.jpg",
-    expect.objectContaining({ mimeType: "image/jpeg" }),
-  );
-});
+  test("the carousel counts the page that the native pager turns to", async () => {
+    const owner = await createMember();
+    const post = await publishAs(owner, {}, { photos: 3 });
+    await open(await createMember(), post);
+    const pager = screen.UNSAFE_getByType(PagerView);
+    const setPage = jest.spyOn(pager.instance, "setPage").mockImplementation();
 
-test("the carousel counts the page that the native pager turns to", async () => {
-  const owner = await createMember();
-  const post = await publishAs(owner, {}, { photos: 3 });
-  await open(await createMember(), post);
-  const pager = screen.UNSAFE_getByType(PagerView);
-  const setPage = jest.spyOn(pager.instance, "setPage").mockImplementation();
+    fireEvent(pager, "pageSelected", { nativeEvent: { position: 2 } });
+    expect(screen.getByText("3 / 3")).toBeOnTheScreen();
+    await press("Next photo");
+    expect(setPage).toHaveBeenCalledWith(0);
+  });
 
-  fireEvent(pager, "pageSelected", { nativeEvent: { position: 2 } });
-  expect(screen.getByText("3 / 3")).toBeOnTheScreen();
-  await press("Next photo");
-  expect(setPage).toHaveBeenCalledWith(0);
-});
+  test("a 403 puts the status back and hides the owner's actions", async () => {
+    const owner = await createMember();
+    await open(owner, await publishAs(owner));
+    jest
+      .spyOn(api, "post")
+      .mockRejectedValue(new ServerError({ code: "not_owner" }, 403));
+    await press("Mark as Found");
+    await press("Yes, pet located");
+    await waitFor(() => expect(button("Got it")).not.toBeNull(), PATIENT);
+    await press("Got it");
 
-test("a 403 puts the status back and hides the owner's actions", async () => {
-  const owner = await createMember();
-  await open(owner, await publishAs(owner));
-  jest
-    .spyOn(api, "post")
-    .mockRejectedValue(new ServerError({ code: "not_owner" }, 403));
-  await press("Mark as Found");
-  await press("Yes, pet located");
-  await waitFor(() => expect(button("Got it")).not.toBeNull(), PATIENT);
-  await press("Got it");
-
-  expect(screen.getAllByTestId("status-badge")[0]).toHaveTextContent(/Lost$/);
-  for (const name of ["Mark as Found", "Edit", "Change status", "Delete"])
-    expect(button(name)).toBeNull();
+    expect(screen.getAllByTestId("status-badge")[0]).toHaveTextContent(/Lost$/);
+    for (const name of ["Mark as Found", "Edit", "Change status", "Delete"])
+      expect(button(name)).toBeNull();
+  });
 });

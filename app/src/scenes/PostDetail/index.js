@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import Button from "~/components/Button";
 import EmptyState from "~/components/EmptyState";
@@ -8,15 +8,17 @@ import PhotoCarousel from "~/components/PhotoCarousel";
 import { DeleteSheet, StatusSheet } from "~/containers/PostStatus";
 import ShareSheet from "~/containers/ShareSheet";
 import usePost from "~/hooks/usePost";
-import { canHaveMatches, isOwn, loadPost, useDisowned } from "~/stores/posts";
+import { isOwn, loadPost, useDisowned } from "~/stores/posts";
 import About from "./About";
 import { OwnerActions, VisitorActions } from "./Actions";
 import Banners from "./Banners";
 import Matches from "./Matches";
+import MatchesLink from "./MatchesLink";
 import Place from "./Place";
 import ReportSheet from "./ReportSheet";
 import StatusCard from "./StatusCard";
 import Summary from "./Summary";
+import useMatches from "./useMatches";
 import usePreview from "./usePreview";
 
 function Unavailable({ postId, failure, navigation }) {
@@ -44,11 +46,19 @@ function Detail({ postId, justPublished, navigation }) {
   const { post, failure } = usePost(postId);
   const preview = usePreview(postId);
   const isDisowned = useDisowned((disowned) => disowned[postId]);
+  const matching = useMatches(post);
+  const page = useRef(null);
+  const matchesCard = useRef(null);
   const [sheet, setSheet] = useState(null);
 
   const shown = post ?? (failure === "not_found" ? null : preview);
   const isMine = Boolean(post && isOwn(post));
   const closing = { onDismiss: () => setSheet(null) };
+
+  const showMatches = () =>
+    matchesCard.current.measureLayout(page.current.getInnerViewRef(), (_x, y) =>
+      page.current.scrollTo({ y }),
+    );
 
   function actions() {
     if (!shown) return null;
@@ -62,7 +72,7 @@ function Detail({ postId, justPublished, navigation }) {
 
   return (
     <>
-      <Page testID="post-detail" footer={actions()}>
+      <Page ref={page} testID="post-detail" footer={actions()}>
         {shown && (
           <>
             <Banners
@@ -72,14 +82,22 @@ function Detail({ postId, justPublished, navigation }) {
               onShare={() => setSheet("share")}
             />
             <PhotoCarousel
+              isCompact={isMine}
               photos={shown.waitingPhotos ?? shown.photoUrls}
               isPrivate={post && post.visibility !== "visible"}
             />
             <Summary post={shown} />
           </>
         )}
+        {matching?.matches?.length > 0 && (
+          <MatchesLink
+            category={post.category}
+            count={matching.matches.length}
+            onPress={showMatches}
+          />
+        )}
         {isMine && <StatusCard post={post} />}
-        {isMine && canHaveMatches(post) && <Matches post={post} />}
+        {matching && <Matches ref={matchesCard} post={post} {...matching} />}
         {post && <About post={post} />}
         {!post && !failure && <Loading />}
         {!post && failure && (

@@ -1,37 +1,45 @@
-import { SECOND } from "@lost-pet-map/core";
+import { MINUTE } from "@lost-pet-map/core";
 import { useFocusEffect } from "@react-navigation/native";
-import debounce from "lodash.debounce";
 import { useCallback, useState } from "react";
 import { coalesce } from "~/lib/coalesce";
-import { onSocketEvent, resync } from "~/network/socket";
-import { findMatches } from "~/stores/posts";
+import { resync } from "~/network/socket";
+import { useNearby } from "~/stores/nearby";
+import { canHaveMatches, findMatches, isOwn } from "~/stores/posts";
 
-/** `{matches, failed}`, kept current while the screen is in front. A failure keeps the last ones. */
-export default function useMatches({ category, species, eventDate, lat, lng }) {
+/**
+ * `{matches, failed}`, kept current while the screen is in front; a failure keeps the last
+ * ones. Null unless the post is the user's own and can have matches.
+ */
+export default function useMatches(post) {
+  const isWanted = Boolean(post && isOwn(post) && canHaveMatches(post));
+  const { category, species, eventDate, lat, lng } = post ?? {};
   const [result, setResult] = useState({});
   useFocusEffect(
     useCallback(() => {
+      if (!isWanted) return;
       let isCurrent = true;
-      const search = coalesce(() =>
+      const searchOnce = coalesce(() =>
         findMatches({ category, species, eventDate, lat, lng }).then(
           (matches) => isCurrent && setResult({ matches }),
           () => isCurrent && setResult((last) => ({ ...last, failed: true })),
         ),
       );
-      const searchSoon = debounce(() => search(), SECOND / 2, {
-        maxWait: SECOND,
-      });
+      const search = () => searchOnce();
+      // The map hears of new posts at once, but it may be watching somewhere else.
+      const timer = setInterval(search, MINUTE);
       const stops = [
-        resync.on(searchSoon),
-        onSocketEvent("post:changed", searchSoon),
-        searchSoon.cancel,
+        resync.on(search),
+        useNearby.subscribe(
+          (now, before) => now.answer !== before.answer && search(),
+        ),
       ];
       search();
       return () => {
         isCurrent = false;
+        clearInterval(timer);
         stops.forEach((stop) => stop());
       };
-    }, [category, species, eventDate, lat, lng]),
+    }, [isWanted, category, species, eventDate, lat, lng]),
   );
-  return result;
+  return isWanted ? result : null;
 }

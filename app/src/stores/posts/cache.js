@@ -95,6 +95,9 @@ export function noteFailure(id, code) {
   );
 }
 
+export const clearFailure = (id) =>
+  usePosts.setState(({ failures }) => ({ failures: omit(failures, [id]) }));
+
 /** The post is deleted, or may not be seen for now. */
 export function forgetPost(id, { forGood } = {}) {
   if (forGood) deletedIds.add(id);

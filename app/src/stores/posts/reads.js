@@ -4,7 +4,9 @@ import { api } from "~/network/api";
 import { askServer, onSocketEvent, resync } from "~/network/socket";
 import { bindToAccount } from "~/storage/account";
 import { ACCOUNT_KEYS } from "~/storage/keys";
+import { blocksChanged } from "../blocks";
 import {
+  clearFailure,
   forgetPost,
   isOwn,
   knownPost,
@@ -25,6 +27,8 @@ const latestReads = new Map();
 // One item for each screen that shows a post, latest last.
 const watches = new Set();
 
+const endsSession = ({ code }) => ["cancelled", "unauthorized"].includes(code);
+
 /** Reads a post again, and gives it as now known. It never rejects: see `failures`. */
 export async function loadPost(id) {
   const read = api.get(`/posts/${encodeURIComponent(id)}`);
@@ -34,9 +38,10 @@ export async function loadPost(id) {
     const post = await read;
     if (isLatest() || knownPost(id)) await rememberPost(post);
   } catch (error) {
-    if (isLatest() && error.code !== "cancelled") {
-      if (error.isPassing) noteFailure(id, error.code);
-      else forgetPost(id);
+    if (isLatest() && !endsSession(error)) {
+      // A mangled link is invalid input, and leads to no post either.
+      if ([400, 404].includes(error.status)) forgetPost(id);
+      else noteFailure(id, error.code);
     }
   }
   if (isLatest()) latestReads.delete(id);
@@ -55,8 +60,7 @@ export async function loadOwnPosts() {
     await rememberPosts(posts);
     useOwnListing.setState({ listed: true, failure: null });
   } catch (error) {
-    if (error.code !== "cancelled")
-      useOwnListing.setState({ failure: error.code });
+    if (!endsSession(error)) useOwnListing.setState({ failure: error.code });
   }
 }
 
@@ -79,6 +83,8 @@ export function watchPost(id) {
   sendWatches().then(() => watches.has(watch) && loadPost(id));
   return () => {
     watches.delete(watch);
+    // A hidden post may be back by the time it is opened again.
+    if (!watchedIds().includes(id)) clearFailure(id);
     sendWatches();
   };
 }
@@ -87,6 +93,8 @@ onSocketEvent("post:changed", ({ id }) => {
   const known = knownPost(id);
   if ((known && isOwn(known)) || watchedIds().includes(id)) loadPost(id);
 });
+
+blocksChanged.on(() => watchedIds().forEach(loadPost));
 
 resync.on(async () => {
   loadOwnPosts();

@@ -157,11 +157,15 @@ export default {
   },
   matches: {
     lost: {
+      link_one: "{{count}} pet found nearby may be yours",
+      link_other: "{{count}} pets found nearby: is one yours?",
       title: "Found near you",
       some: "Found within {{km}} km, around or after the day your pet went missing.",
       none: "No match within {{km}} km so far. Pets that people find will show here.",
     },
     found: {
+      link_one: "{{count}} pet lost nearby may be this one",
+      link_other: "{{count}} pets lost nearby: is this one of them?",
       title: "Lost near you",
       some: "Lost within {{km}} km, around or before the day you found this pet.",
       none: "No match within {{km}} km so far. Alerts from owners will show here.",
@@ -173,7 +177,7 @@ export default {
   share: {
     title: "Share this post",
     meaning:
-      "Anyone with the link sees the photos and the description, but not the pin or who posted.",
+      "The link opens a public page with the photos and the description, without the pin or the name of who posted.",
     message: "{{status}}: {{species}}, {{area}}\n{{link}}",
     link: "Share the link",
     copy: "Copy the link",

@@ -159,11 +159,15 @@ export default {
   },
   matches: {
     lost: {
+      link_one: "{{count}} pet encontrado por perto pode ser o seu",
+      link_other: "{{count}} pets encontrados por perto: algum é o seu?",
       title: "Encontrados perto de você",
       some: "Encontrados a até {{km}} km, por volta do dia em que seu pet sumiu ou depois.",
       none: "Nada a até {{km}} km por enquanto. Os pets que alguém encontrar aparecem aqui.",
     },
     found: {
+      link_one: "{{count}} pet perdido por perto pode ser este",
+      link_other: "{{count}} pets perdidos por perto: este é um deles?",
       title: "Perdidos perto de você",
       some: "Perdidos a até {{km}} km, por volta do dia em que você encontrou este pet ou antes.",
       none: "Nada a até {{km}} km por enquanto. Os alertas dos tutores aparecem aqui.",
@@ -175,7 +179,7 @@ export default {
   share: {
     title: "Compartilhar publicação",
     meaning:
-      "Quem tiver o link vê as fotos e a descrição, mas não o ponto no mapa nem quem publicou.",
+      "O link abre uma página pública com as fotos e a descrição, sem o ponto no mapa nem o nome de quem publicou.",
     message: "{{status}}: {{species}}, {{area}}\n{{link}}",
     link: "Compartilhar o link",
     copy: "Copiar o link",
