@@ -1,0 +1,166 @@
+import { QUOTAS } from "@lost-pet-map/core";
+import { spendQuota } from "../server/src/plugins/quotas.js";
+import { publishPost, uploadPhoto } from "../server/src/testing/posts.js";
+import {
+  button,
+  expect,
+  expectAccessible,
+  NETWORK_DOWN,
+  test,
+} from "./support/fixtures.js";
+import { loseSignal, openPost, report, statusOn } from "./support/posts.js";
+
+const reportCountOf = async (owner, { id }) =>
+  (await owner.get(`/posts/${id}`)).body.reportCount;
+const widthOf = (photo) => () => photo.evaluate((image) => image.naturalWidth);
+
+test("a shared link opens the whole post after sign-in", async ({
+  server,
+  openApp,
+}) => {
+  const owner = await server.signIn("Owner");
+  const post = await publishPost(owner, {
+    photoUrls: [await uploadPhoto(owner), await uploadPhoto(owner)],
+  });
+  const sharer = await openApp(owner, {
+    path: "my-posts",
+    permissions: ["clipboard-read", "clipboard-write"],
+  });
+  await button(sharer, "Share").click();
+  await expectAccessible(sharer);
+  await button(sharer, "Copy the link").click();
+  await expect(sharer.getByTestId("toast")).toHaveText("Link copied.");
+  const link = await sharer.evaluate(() => navigator.clipboard.readText());
+
+  const neighbour = await server.signIn("Neighbour");
+  const page = await openApp(null, { timezoneId: "America/Los_Angeles" });
+  await page.goto(link);
+  await page.getByRole("link", { name: "Continue in the browser" }).click();
+  await page.getByLabel("E-mail").fill(neighbour.email);
+  await button(page, "Send me a code").click();
+  await page.getByLabel("Code").fill("000000");
+  await button(page, "Sign in").click();
+
+  const facts = [
+    "Lost",
+    "Dog",
+    "Beagle",
+    "Female",
+    "Medium",
+    "brown",
+    "collar",
+    "January 5, 2024",
+    "Owner",
+  ];
+  for (const text of [...facts, post.description, post.areaName])
+    await expect(page.getByTestId("post-detail")).toContainText(text);
+  await button(page, "Next photo").click();
+  await expect(page.getByTestId("photo-count")).toHaveText("2 / 2");
+  await expect(page.getByAltText("Photo 2 of 2")).toBeInViewport({
+    ratio: 0.9,
+  });
+  await expectAccessible(page);
+});
+
+test("a post opens at once with what the list knows, before the server answers", async ({
+  server,
+  openApp,
+}) => {
+  const post = await publishPost(await server.signIn());
+  const page = await openApp(await server.signIn());
+  let answer;
+  const mayAnswer = new Promise((resolve) => (answer = resolve));
+  await page.route(`/posts/${post.id}`, (route) =>
+    mayAnswer.then(() => route.continue()),
+  );
+  await page.getByTestId("tab-list").click();
+  await page.getByTestId("post-row").click();
+  await expect(page.getByTestId("post-summary")).toContainText("Dog · Beagle");
+  await expect(button(page, "Message")).toBeVisible();
+  answer();
+  await expect(page.getByTestId("post-about")).toContainText(post.description);
+});
+
+test("acceptance 7: own-post chat", async ({ server, openApp }) => {
+  const owner = await server.signIn();
+  const page = await openPost(openApp, owner, await publishPost(owner));
+  for (const name of ["Edit", "Change status", "Delete"])
+    await expect(button(page, name)).toBeVisible();
+  for (const name of ["Message", "Share", "Report"])
+    await expect(button(page, name)).toHaveCount(0);
+});
+
+test("acceptance 8: auto-hide", async ({ server, openApp }) => {
+  const owner = await server.signIn();
+  const post = await publishPost(owner);
+  const ownersPage = await openPost(openApp, owner, post);
+  for (const reporter of [await server.signIn(), await server.signIn()])
+    await reporter.post(`/posts/${post.id}/report`, { reason: "scam" });
+
+  const page = await openPost(openApp, await server.signIn(), post, {
+    expectedErrors: [/404/],
+  });
+  await expect(await report(page)).toContainText("Report sent");
+  await button(page, "Close").click();
+  await expect(page.getByTestId("post-gone")).toBeVisible();
+  await button(page, "Open the map").click();
+  await expect(page.getByText("No pets in this area")).toBeVisible();
+
+  await expect(ownersPage.getByTestId("visibility-notice")).toContainText(
+    "Hidden pending review",
+  );
+  // A new device has no copy of the photo from when it was public.
+  const newDevice = await openApp(owner, { path: "my-posts" });
+  await expect(newDevice.getByTestId("own-post")).toContainText(
+    "Hidden pending review",
+  );
+  await button(newDevice, /Beagle/).click();
+  await expect
+    .poll(widthOf(newDevice.getByAltText("Photo 1 of 1")))
+    .toBeGreaterThan(0);
+});
+
+test("acceptance 9: duplicate report", async ({ server, openApp }) => {
+  const owner = await server.signIn();
+  const post = await publishPost(owner);
+  const page = await openPost(openApp, await server.signIn(), post, {
+    expectedErrors: [/409/],
+  });
+  await button(page, "Report").click();
+  await page.getByLabel("Note (optional)").fill("Asks for money first.");
+  await button(page, "Send report").click();
+  await expect(page.getByRole("alert")).toHaveText("Choose a reason.");
+  await expectAccessible(page);
+  await page.getByRole("radio", { name: "Scam" }).click();
+  await button(page, "Send report").click();
+  await expect(page.getByTestId("report-sheet")).toContainText("Report sent");
+  await button(page, "Close").click();
+
+  await expect(await report(page, "Other")).toContainText("already reported");
+  expect(await reportCountOf(owner, post)).toBe(1);
+});
+
+test("offline, a post opens from the cache and a report waits; past the limit it says until when", async ({
+  server,
+  openApp,
+}) => {
+  const [owner, reporter] = [await server.signIn(), await server.signIn()];
+  const post = await publishPost(owner);
+  await server.app.db.transaction().execute(async (trx) => {
+    for (let used = 0; used < QUOTAS.reports.max; used += 1)
+      await spendQuota(trx, "reports", reporter.id, server.now());
+  });
+  const page = await openPost(openApp, reporter, post, {
+    expectedErrors: [NETWORK_DOWN, /429/],
+  });
+  const restoreSignal = await loseSignal(page);
+  await expect(statusOn(page)).toContainText("Lost");
+
+  const sheet = await report(page);
+  await expect(sheet).toContainText("once there is a connection");
+  restoreSignal();
+  await expect(sheet).toContainText(
+    /limit of 20 reports a day.*after .*\d:\d\d/,
+  );
+  expect(await reportCountOf(owner, post)).toBe(0);
+});
