@@ -1,21 +1,18 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-import AboveKeyboard from "~/components/AboveKeyboard";
+import { StyleSheet } from "react-native";
+import { Text } from "react-native-paper";
 import Button from "~/components/Button";
-import FieldNote from "~/components/FieldNote";
+import Page from "~/components/Page";
 import { showFailure } from "~/components/Toasts";
 import PointPicker from "~/containers/PointPicker";
+import { formatDistance } from "~/i18n/format";
 import { alertAreaOf, changeProfile } from "~/stores/profile";
 import { useUser } from "~/stores/session";
-import { themedStyles } from "~/theme";
 
 /** With the param `turnOn`, saving the area also turns nearby alerts on. */
 export default function AlertArea({ navigation, route }) {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const { user } = useUser();
   const [saved] = useState(alertAreaOf(user));
   const [point, setPoint] = useState(saved);
@@ -33,44 +30,43 @@ export default function AlertArea({ navigation, route }) {
     }
   }
 
+  const save = () =>
+    finish({
+      homeLat: point.lat,
+      homeLng: point.lng,
+      ...(turnOn && { notifyNearby: true }),
+    });
+  const remove = () =>
+    finish({ homeLat: null, homeLng: null, notifyNearby: false });
+
+  if (!user) return null;
   return (
-    <AboveKeyboard>
-      <PointPicker value={point} onChange={setPoint} />
-      <View style={[styles.footer, { paddingBottom: 12 + insets.bottom }]}>
-        <FieldNote
-          hint={t("profile.alertArea.hint", {
-            distance: `${user?.defaultRadiusKm} km`,
-          })}
-        />
-        <Button
-          disabled={!point || busy}
-          onPress={() =>
-            finish({
-              homeLat: point.lat,
-              homeLng: point.lng,
-              ...(turnOn && { notifyNearby: true }),
-            })
-          }
-        >
-          {t(`profile.alertArea.${turnOn ? "saveAndTurnOn" : "save"}`)}
-        </Button>
-        {saved && (
-          <Button
-            mode="text"
-            danger
-            disabled={busy}
-            onPress={() =>
-              finish({ homeLat: null, homeLng: null, notifyNearby: false })
-            }
-          >
-            {t("profile.alertArea.remove")}
+    <Page
+      contentStyle={styles.page}
+      footer={
+        <>
+          <Button disabled={!point || busy} onPress={save}>
+            {t(`profile.alertArea.${turnOn ? "saveAndTurnOn" : "save"}`)}
           </Button>
-        )}
-      </View>
-    </AboveKeyboard>
+          {saved && (
+            <Button mode="text" danger disabled={busy} onPress={remove}>
+              {t("profile.alertArea.remove")}
+            </Button>
+          )}
+        </>
+      }
+    >
+      <Text variant="bodySmall" style={styles.hint}>
+        {t("profile.alertArea.hint", {
+          distance: formatDistance(user.defaultRadiusKm),
+        })}
+      </Text>
+      <PointPicker value={point} onChange={setPoint} />
+    </Page>
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
-  footer: { gap: 8, padding: 12, backgroundColor: colors.surface },
-}));
+const styles = StyleSheet.create({
+  page: { padding: 0, gap: 0 },
+  hint: { padding: 12 },
+});

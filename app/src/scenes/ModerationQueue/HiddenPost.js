@@ -20,6 +20,7 @@ export default function HiddenPost({ post, onRule }) {
   return (
     <Card testID="hidden-post" style={styles.card}>
       <Touchable
+        role="button"
         style={styles.summary}
         onPress={() => navigation.navigate("PostDetail", { postId })}
       >

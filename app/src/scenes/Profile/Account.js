@@ -4,12 +4,13 @@ import { useTranslation } from "react-i18next";
 import Button from "~/components/Button";
 import Card from "~/components/Card";
 import ConfirmSheet from "~/components/ConfirmSheet";
+import FieldNote from "~/components/FieldNote";
 import { showFailure, showToast } from "~/components/Toasts";
 import { downloadMyData, hasUnsentWork } from "~/stores/profile";
 import { deleteAccount, signOut } from "~/stores/session";
 import LinkRow from "./LinkRow";
 
-export default function Account() {
+export default function Account({ email }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [question, setQuestion] = useState(null);
@@ -24,6 +25,7 @@ export default function Account() {
 
   return (
     <Card title={t("profile.account.title")}>
+      <FieldNote hint={email} />
       <LinkRow
         icon="account-cancel-outline"
         label={t("profile.blocked.title")}

@@ -5,7 +5,6 @@ import { Text } from "react-native-paper";
 import Avatar from "~/components/Avatar";
 import Button from "~/components/Button";
 import Card from "~/components/Card";
-import FieldNote from "~/components/FieldNote";
 import Icon from "~/components/Icon";
 import IconButton from "~/components/IconButton";
 import LocalPhoto from "~/components/LocalPhoto";
@@ -34,6 +33,7 @@ export default function Identity({ user }) {
   return (
     <Card style={styles.card}>
       <Touchable
+        role="button"
         aria-label={t("profile.changePhoto")}
         onPress={() => setSheet("photo")}
       >
@@ -46,12 +46,9 @@ export default function Identity({ user }) {
           <Icon name="camera" size={14} color={colors.onPrimary} />
         </View>
       </Touchable>
-      <View style={styles.words}>
-        <Text variant="titleLarge" role="heading">
-          {user.displayName}
-        </Text>
-        <FieldNote hint={user.email} />
-      </View>
+      <Text variant="titleLarge" role="heading" style={styles.name}>
+        {user.displayName}
+      </Text>
       <IconButton
         icon="pencil-outline"
         color={colors.primary}
@@ -94,5 +91,5 @@ const useStyles = themedStyles(({ colors }) => ({
     borderColor: colors.surface,
     backgroundColor: colors.primary,
   },
-  words: { flex: 1 },
+  name: { flex: 1 },
 }));

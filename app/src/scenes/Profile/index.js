@@ -38,7 +38,7 @@ export default function Profile({ navigation }) {
       <DefaultDistance radiusKm={user.defaultRadiusKm} />
       <Notifications user={user} />
       <Language />
-      <Account />
+      <Account email={user.email} />
       <Text variant="bodySmall" style={styles.credits}>
         {t("profile.credits")}
       </Text>

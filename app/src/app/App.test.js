@@ -1,0 +1,69 @@
+import {
+  configure,
+  render,
+  screen,
+  userEvent,
+} from "@testing-library/react-native";
+import * as Notifications from "expo-notifications";
+import { Linking } from "react-native";
+import { closeAccount } from "~/storage/account";
+import { beginSession } from "~/stores/session";
+import { createMember } from "~/testing/members";
+import App from ".";
+
+jest.mock("expo-font", () => ({
+  ...jest.requireActual("expo-font"),
+  useFonts: () => [true],
+  isLoaded: () => true,
+}));
+jest.mock("expo-linking", () => ({
+  createURL: () => "lostpetmap://",
+  getLinkingURL: () => "lostpetmap://profile",
+  clearInitialURL() {},
+}));
+jest.mock("react-native-maps", () => ({}));
+jest.mock("@react-native-community/datetimepicker", () => ({}));
+jest.mock("expo-notifications", () => ({
+  AndroidImportance: {},
+  setNotificationHandler() {},
+  setNotificationChannelAsync() {},
+  getLastNotificationResponse() {},
+  addNotificationResponseReceivedListener: () => ({ remove() {} }),
+  dismissAllNotificationsAsync: async () => {},
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+}));
+
+configure({ asyncUtilTimeout: 20_000 });
+
+const press = async (name) =>
+  userEvent.press(await screen.findByRole("button", { name }));
+
+/** Starts the whole app on a stored session, by a link to the profile. */
+async function startApp(permission) {
+  Notifications.getPermissionsAsync.mockResolvedValue(permission);
+  await beginSession(await createMember());
+  closeAccount();
+  render(<App />);
+}
+
+test("notifications that the system blocks are marked, with a way to its settings", async () => {
+  await startApp({ status: "denied", canAskAgain: false });
+  expect(await screen.findAllByText("Disabled in system")).toHaveLength(2);
+  await press("Open system settings");
+  expect(Linking.openSettings).toHaveBeenCalled();
+});
+
+test("notifications that were refused once can be allowed, and sign-out leads to Welcome", async () => {
+  await startApp({ status: "denied", canAskAgain: true });
+  Notifications.requestPermissionsAsync.mockResolvedValue({
+    status: "granted",
+  });
+  await press("Allow notifications");
+  expect(screen.queryByText("Disabled in system")).toBeNull();
+
+  await press("Sign out");
+  expect(
+    await screen.findByRole("button", { name: "Send me a code" }),
+  ).toBeOnTheScreen();
+});
