@@ -8,11 +8,15 @@ import { useUser } from "./session";
 
 // A GPS that stands still wanders by about this much, which is no reason to search again.
 const GPS_DRIFT_KM = 0.025;
+// After a short walk the centre follows, but the view that the user left stays.
+const SHORT_WALK_KM = 0.5;
 
 /** What Map and List search for. Only the centre outlives a restart, so no old filter hides a pet. */
 export const useSearch = create(() => ({
-  // `{lat, lng, name?, fromDevice?}`. Each new one, even at the same spot, frames the map again.
+  // `{lat, lng, name?, fromDevice?}`
   centre: null,
+  // Goes up each time that the map should frame the circle again.
+  framing: 0,
   // Null until the slider is used, which leaves the user's default.
   radiusKm: null,
   sliding: false,
@@ -50,7 +54,10 @@ export const toggleChoice = (filter, choice) =>
   }));
 
 export function setCentre({ lat, lng, name, fromDevice }) {
-  useSearch.setState({ centre: { lat, lng, name, fromDevice } });
+  useSearch.setState(({ framing }) => ({
+    centre: { lat, lng, name, fromDevice },
+    framing: framing + 1,
+  }));
   dismissLocationHelp();
 }
 
@@ -68,12 +75,14 @@ async function locate({ ask, follow }) {
     permission,
     position,
     locating: false,
-    ...(ask && { letDown: undisturbed && !position }),
+    ...((ask || position) && { letDown: undisturbed && !position }),
   });
   if (!position || !follow || !undisturbed) return;
-  const stoodStill =
-    centre?.fromDevice && distanceKm(centre, position) < GPS_DRIFT_KM;
-  if (ask || !stoodStill) setCentre({ ...position, fromDevice: true });
+  const here = { ...position, fromDevice: true };
+  const walkedKm =
+    centre?.fromDevice && !ask ? distanceKm(centre, here) : Infinity;
+  if (walkedKm > SHORT_WALK_KM) setCentre(here);
+  else if (walkedKm > GPS_DRIFT_KM) useSearch.setState({ centre: here });
 }
 
 export const goToDevice = () => locate({ ask: true, follow: true });

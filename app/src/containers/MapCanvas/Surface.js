@@ -1,8 +1,9 @@
 import { useEffect, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import MapView, { Circle, Marker, PROVIDER_GOOGLE } from "react-native-maps";
-import EmptyState from "~/components/EmptyState";
+import { Text } from "react-native-paper";
+import Icon from "~/components/Icon";
 import { useTheme } from "~/theme";
 import IMAGES from "../../../assets/markers";
 import { ZOOM, zoomOfSpan } from "./camera";
@@ -136,13 +137,24 @@ export default function Surface(props) {
   // Without a key, Android's map crashes as it is made, and iOS is built with no Google map at all.
   if (!MAPS_KEY)
     return (
-      <EmptyState
-        testID="no-maps-key"
-        icon="map-outline"
-        text={t("map.noKey")}
-      />
+      <View testID="no-maps-key" style={styles.noKey}>
+        <Icon name="map-outline" size={32} />
+        <Text variant="bodyMedium" style={styles.centred}>
+          {t("map.noKey")}
+        </Text>
+      </View>
     );
   return <GoogleSurface {...props} />;
 }
 
-const styles = StyleSheet.create({ still: { pointerEvents: "none" } });
+const styles = StyleSheet.create({
+  still: { pointerEvents: "none" },
+  noKey: {
+    flex: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 8,
+    paddingHorizontal: 60,
+  },
+  centred: { textAlign: "center" },
+});

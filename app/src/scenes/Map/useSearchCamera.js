@@ -15,6 +15,7 @@ const AWAY_POINTS = 24;
 /** A camera that frames each new centre and distance. `away`: the user has moved it off the centre. */
 export default function useSearchCamera(radiusKm) {
   const centre = useSearch((search) => search.centre);
+  const framing = useSearch((search) => search.framing);
   const camera = useCamera(
     centre ? { lat: centre.lat, lng: centre.lng, zoom: 10 } : WHOLE_WORLD,
   );
@@ -22,15 +23,17 @@ export default function useSearchCamera(radiusKm) {
   const measured = Boolean(size);
 
   // Not at each change of size: a card or the offline bar must not throw the user's view away.
-  const frame = useEffectEvent(() =>
-    camera.moveTo({
-      ...frameCircle({ ...centre, radiusKm }, size, MARGIN),
-      instant: useSearch.getState().sliding || camera.untouched,
-    }),
+  const frame = useEffectEvent(
+    () =>
+      centre &&
+      camera.moveTo({
+        ...frameCircle({ ...centre, radiusKm }, size, MARGIN),
+        instant: useSearch.getState().sliding || camera.untouched,
+      }),
   );
   useEffect(() => {
-    if (centre && measured) frame();
-  }, [centre, radiusKm, measured]);
+    if (measured) frame();
+  }, [framing, radiusKm, measured]);
 
   const away =
     dragged &&

@@ -1,7 +1,7 @@
 export default {
   name: "Map",
   noKey:
-    "This version of the app was built without a Google Maps key, so it cannot draw the map. Everything else works.",
+    "No map: this app was built without a Google Maps key. The List and place search still work.",
   credits: "Natural Earth · GeoNames (CC BY)",
   zoomIn: "Zoom in",
   zoomOut: "Zoom out",

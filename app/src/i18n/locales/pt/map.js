@@ -1,7 +1,7 @@
 export default {
   name: "Mapa",
   noKey:
-    "Esta versão do app foi gerada sem uma chave do Google Maps, por isso não desenha o mapa. Todo o resto funciona.",
+    "Sem mapa: este app foi gerado sem uma chave do Google Maps. A Lista e a busca de lugares funcionam.",
   credits: "Natural Earth · GeoNames (CC BY)",
   zoomIn: "Aproximar",
   zoomOut: "Afastar",

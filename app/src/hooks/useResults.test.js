@@ -1,0 +1,109 @@
+import { SECOND, travel } from "@lost-pet-map/core";
+import { act, renderHook, waitFor } from "@testing-library/react-native";
+import { api } from "~/network/api";
+import { askServer } from "~/network/socket";
+import { blockUser, unblockUser } from "~/stores/blocks";
+import { refetchNearby, refetchSoon } from "~/stores/nearby";
+import { changeStatus, deletePost, loadPost } from "~/stores/posts";
+import { revealPost, setCentre, toggleChoice } from "~/stores/search";
+import { beginSession } from "~/stores/session";
+import { createMember } from "~/testing/members";
+import { dropWrites, publishAs } from "~/testing/ownPosts";
+import { until } from "~/testing/until";
+import useResults from "./useResults";
+
+// All tests share one server, so each has an area of its own.
+const newArea = () => ({
+  lat: 40 + Math.random() * 30,
+  lng: 20 + Math.random() * 140,
+});
+
+async function openAt(centre, member) {
+  await beginSession(member);
+  await until(() => askServer("area:watch", { ...centre, radiusKm: 1 }));
+  setCentre(centre);
+  const { result } = renderHook(useResults);
+  const expectShown = (...posts) =>
+    waitFor(
+      () => expect(result.current).toMatchObject({ state: "ready", posts }),
+      { timeout: 20 * SECOND },
+    );
+  return { result, expectShown };
+}
+
+afterEach(() => {
+  jest.restoreAllMocks();
+  jest.useRealTimers();
+});
+
+test("the owner's queued status changes and deletion show before they are sent", async () => {
+  const [owner, area] = [await createMember(), newArea()];
+  const post = await publishAs(owner, area);
+  const { result, expectShown } = await openAt(area, owner);
+  await act(() => loadPost(post.id));
+  await expectShown({ id: post.id, status: "open" });
+
+  dropWrites();
+  await act(() => changeStatus(post, "found"));
+  expect(result.current.posts).toMatchObject([{ status: "found" }]);
+  await act(() => changeStatus({ ...post, status: "found" }, "resolved"));
+  expect(result.current.posts).toEqual([]);
+  await act(() => changeStatus({ ...post, status: "resolved" }, "open"));
+  expect(result.current.posts).toMatchObject([{ status: "open" }]);
+  await act(() => deletePost(post.id));
+  expect(result.current.posts).toEqual([]);
+});
+
+test("a blocked person's posts leave, the opened one even before the block is sent", async () => {
+  const [other, area] = [await createMember(), newArea()];
+  const opened = await publishAs(other, area);
+  const unopened = await publishAs(other, travel(area, 1, 0));
+  const { result, expectShown } = await openAt(area, await createMember());
+  await act(() => loadPost(opened.id));
+  await expectShown({ id: opened.id }, { id: unopened.id });
+
+  const reconnect = dropWrites();
+  await act(() => blockUser(other.user));
+  expect(result.current.posts).toMatchObject([{ id: unopened.id }]);
+  act(reconnect);
+  await expectShown();
+  await act(() => unblockUser(other.user.id));
+  await expectShown({ id: opened.id }, { id: unopened.id });
+});
+
+test("a new post is revealed past the filters and the distance", async () => {
+  const [owner, area] = [await createMember(), newArea()];
+  const { expectShown } = await openAt(area, owner);
+  act(() => toggleChoice("category", "adoption"));
+  await expectShown();
+  const post = await publishAs(owner, travel(area, 30, 0));
+  act(() => revealPost(post));
+  await expectShown({ id: post.id, distanceKm: 0 });
+});
+
+test("a busy city brings one refetch a second, and the last change is not missed", async () => {
+  const { expectShown } = await openAt(newArea(), await createMember());
+  await expectShown();
+  jest.useFakeTimers({ doNotFake: ["nextTick", "setImmediate"] });
+  const askedAt = [];
+  jest.spyOn(api, "get").mockImplementation(async (url) => {
+    if (url === "/posts") askedAt.push(performance.now());
+    return { posts: [], truncated: false };
+  });
+  // The fake clock starts from zero, so a request resets the gap.
+  await act(refetchNearby);
+
+  let changedAt;
+  for (let count = 0; count < 35; count++) {
+    changedAt = performance.now();
+    await act(async () => {
+      refetchSoon();
+      await jest.advanceTimersByTimeAsync(100);
+    });
+  }
+  await act(() => jest.advanceTimersByTimeAsync(3 * SECOND));
+  expect(askedAt.slice(1).map((time, at) => time - askedAt[at])).toEqual([
+    1000, 1000, 1000, 1000,
+  ]);
+  expect(askedAt.at(-1)).toBeGreaterThan(changedAt);
+});

@@ -1,0 +1,160 @@
+import { travel } from "@lost-pet-map/core";
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { NavigationContainer } from "@react-navigation/native";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import Providers from "~/app/Providers";
+import * as googleMaps from "~/containers/MapCanvas/googleMaps";
+import PointPicker from "~/containers/PointPicker";
+import { findPosition } from "~/location";
+import { api } from "~/network/api";
+import { useSearch } from "~/stores/search";
+import { beginSession } from "~/stores/session";
+import { cameraMoves } from "~/testing/googleMap";
+import { createMember } from "~/testing/members";
+import { publishAs } from "~/testing/ownPosts";
+import IMAGES from "../../../assets/markers";
+import { SPRITES } from "~/containers/MapCanvas/sprites";
+import MapScene from ".";
+
+jest.mock("react-native-maps", () => require("~/testing/googleMap"));
+jest.mock("~/location");
+jest.mock("~/containers/MapCanvas/googleMaps", () => ({
+  ...jest.requireActual("~/containers/MapCanvas/googleMaps"),
+  __esModule: true,
+  MAPS_KEY: "a key",
+}));
+
+const Tab = createBottomTabNavigator();
+const PATIENT = { timeout: 20_000 };
+const coordinateOf = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
+const googleMap = () => screen.getByTestId("google-map");
+const markers = () => screen.UNSAFE_getAllByType("Marker");
+const measure = (testID) =>
+  fireEvent(screen.getByTestId(testID), "layout", {
+    nativeEvent: { layout: { width: 360, height: 430 } },
+  });
+
+let area;
+beforeEach(async () => {
+  // All tests share one server, so each has an area of its own.
+  area = { lat: 40 + Math.random() * 20, lng: -170 + Math.random() * 110 };
+  findPosition.mockResolvedValue({ permission: "granted", position: area });
+  cameraMoves.mockClear();
+  await beginSession(await createMember());
+});
+afterEach(() => jest.restoreAllMocks());
+
+async function openMap(summary) {
+  render(
+    <Providers>
+      <NavigationContainer>
+        <Tab.Navigator>
+          <Tab.Screen name="Map" component={MapScene} />
+        </Tab.Navigator>
+      </NavigationContainer>
+    </Providers>,
+  );
+  measure("map");
+  await screen.findByText(summary, {}, PATIENT);
+}
+
+test("each drawing has its image", () => {
+  expect(Object.keys(IMAGES)).toEqual(Object.keys(SPRITES));
+});
+
+test("region events fetch nothing, and only a gesture offers a new search (react-native-maps#4876)", async () => {
+  await openMap("No pets within 10 km");
+  expect(googleMap().props).toMatchObject({ provider: "google" });
+  expect(googleMap().props.region ?? googleMap().props.camera).toBeUndefined();
+  expect(cameraMoves.mock.lastCall[0].center).toEqual(coordinateOf(area));
+  expect(screen.getByTestId("search-circle").props.radius).toBe(10_000);
+
+  const get = jest.spyOn(api, "get");
+  cameraMoves.mockClear();
+  const elsewhere = travel(area, 8, 90);
+  const region = {
+    ...coordinateOf(elsewhere),
+    latitudeDelta: 0.3,
+    longitudeDelta: 0.3,
+  };
+  for (let count = 0; count < 20; count++)
+    fireEvent(googleMap(), "regionChangeComplete", region, {
+      isGesture: false,
+    });
+  expect(screen.queryByText("Search this area")).toBeNull();
+  fireEvent(googleMap(), "regionChangeComplete", region, { isGesture: true });
+  expect(get).not.toHaveBeenCalled();
+  expect(cameraMoves).not.toHaveBeenCalled();
+
+  fireEvent.press(screen.getByText("Search this area"));
+  expect(get).toHaveBeenCalledWith(
+    "/posts",
+    expect.objectContaining(elsewhere),
+  );
+  await screen.findByText("No pets within 10 km", {}, PATIENT);
+});
+
+test("markers are images, and a new look is a new marker (react-native-maps#5877, #5670, #5778)", async () => {
+  const owner = await createMember();
+  const post = await publishAs(owner, travel(area, 6, 0));
+  await publishAs(owner, travel(area, 6, 180));
+  await publishAs(owner, { ...travel(area, 6, 180), category: "found" });
+  await openMap("3 pets within 10 km");
+  const pin = () => screen.getByTestId(`pin-${post.id}`);
+  const images = () => markers().map(({ props }) => props.image);
+  expect(images()).toEqual(
+    ["centre", "device", "lost-dog", "ring-lost-found", "digit-2"].map(
+      (name) => IMAGES[name],
+    ),
+  );
+  expect(markers().flatMap((marker) => marker.children)).toEqual([]);
+
+  const before = pin();
+  await owner.http.post(`/posts/${post.id}/status`, { status: "found" });
+  await screen.findByLabelText(/^Found \(pet located\)/, {}, PATIENT);
+  expect(pin().props.image).toEqual(IMAGES["located-dog"]);
+  expect(pin() === before).toBe(false);
+
+  // Android follows a marker's press with one on the map.
+  fireEvent.press(pin());
+  fireEvent.press(googleMap(), { nativeEvent: { action: "marker-press" } });
+  expect(screen.getByTestId("preview-card")).toBeOnTheScreen();
+  fireEvent.press(googleMap(), {
+    nativeEvent: { coordinate: coordinateOf(area) },
+  });
+  expect(screen.queryByTestId("preview-card")).toBeNull();
+});
+
+test("without a key no native map is made, and the search still runs", async () => {
+  jest.replaceProperty(googleMaps, "MAPS_KEY", undefined);
+  await publishAs(await createMember(), area);
+  await openMap("1 pet within 10 km");
+  expect(screen.getByText(/without a Google Maps key/)).toBeOnTheScreen();
+  expect(screen.queryByTestId("google-map")).toBeNull();
+  expect(useSearch.getState().centre).toMatchObject(area);
+});
+
+test("a tap places the picker's pin, and a late GPS fix does not move it (react-native-maps#5994)", async () => {
+  let giveFix;
+  findPosition.mockReturnValue(new Promise((resolve) => (giveFix = resolve)));
+  const onChange = jest.fn();
+  const picker = (value) => (
+    <Providers>
+      <PointPicker value={value} onChange={onChange} />
+    </Providers>
+  );
+  render(picker(null));
+  measure("picker-map");
+
+  const lisbon = { lat: 38.7251, lng: -9.1498 };
+  fireEvent.press(googleMap(), {
+    nativeEvent: { coordinate: coordinateOf(lisbon) },
+  });
+  screen.rerender(picker(lisbon));
+  await act(async () => giveFix({ permission: "granted", position: area }));
+  await screen.findByText(/Lisboa/, {}, PATIENT);
+  fireEvent(screen.getByTestId("picker-pin"), "dragEnd", {
+    nativeEvent: { coordinate: { latitude: 0, longitude: 0 } },
+  });
+  expect(onChange.mock.calls).toEqual([[lisbon], [{ lat: 0, lng: 0 }]]);
+});

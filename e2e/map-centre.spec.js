@@ -1,0 +1,96 @@
+import { travel } from "@lost-pet-map/core";
+import {
+  button,
+  expect,
+  expectAccessible,
+  SAO_PAULO,
+  test,
+} from "./support/fixtures.js";
+import { at, dragMap, pins, recordSearches, seed } from "./support/map.js";
+
+const RECIFE = { lat: -8.0539, lng: -34.8811 };
+
+test("with location blocked, a searched place or a dragged map is the centre, and is remembered", async ({
+  server,
+  openApp,
+}) => {
+  await seed(server, [
+    RECIFE,
+    { ...travel(RECIFE, 17, 270), category: "found" },
+  ]);
+  const page = await openApp(await server.signIn(), { location: null });
+  const help = page.getByTestId("location-help");
+  await expect(help).toContainText("Location is blocked");
+  await expect(page.getByTestId("empty-area")).toHaveCount(0);
+  await expectAccessible(page);
+
+  await button(help, "Search a city or address").click();
+  const input = page.getByRole("searchbox");
+  await expect(input).toBeFocused();
+  await input.fill("zzzzqq");
+  await expect(page.getByText("No place matches “zzzzqq”")).toBeVisible();
+  await input.fill("Rua da Aurora 10, Recife");
+  await expect(page.getByText("Only the city was found")).toBeVisible();
+  await expectAccessible(page);
+  await input.fill("recife/pe");
+  await input.press("Enter");
+  await expect(page.getByTestId("place-search")).toContainText("Recife");
+  await expect(pins(page)).toHaveAccessibleName(/^Lost/);
+
+  const searches = recordSearches(page);
+  await dragMap(page, 280, 0);
+  await expect(button(page, "Search this area")).toBeVisible();
+  expect(searches).toEqual([]);
+  await button(page, "Search this area").click();
+  await expect(pins(page)).toHaveAccessibleName(/^Found/);
+
+  await page.reload();
+  await expect(pins(page)).toHaveAccessibleName(/^Found/);
+  await expect(help).toHaveCount(0);
+  await button(page, "Go to my location").click();
+  await expect(help).toContainText("Location is blocked");
+});
+
+test("permission is asked for on a tap, and a GPS that never answers leads to a way on (expo#39851)", async ({
+  server,
+  openApp,
+}) => {
+  await seed(server, [at(4)]);
+  const page = await openApp(await server.signIn(), { path: "profile" });
+  // A browser that has yet to ask, with a GPS that is silent until told.
+  await page.clock.install();
+  await page.evaluate(() => {
+    const { geolocation, permissions } = navigator;
+    const read = geolocation.getCurrentPosition.bind(geolocation);
+    let state = "prompt";
+    permissions.query = async () => ({ state });
+    geolocation.getCurrentPosition = (...args) => {
+      state = "granted";
+      if (window.gpsAnswers) read(...args);
+    };
+  });
+  await page.getByTestId("tab-map").click();
+  const help = page.getByTestId("location-help");
+  await expect(help).toContainText("Share your location");
+
+  await button(help, "Use my location").click();
+  await expect(help).toContainText("Finding your location…");
+  await page.clock.fastForward(8000);
+  await expect(help).toContainText("Your location could not be found");
+
+  await page.evaluate(() => (window.gpsAnswers = true));
+  const searches = recordSearches(page);
+  await button(help, "Use my location").click();
+  await expect(pins(page)).toHaveAccessibleName("Lost, Dog, 4 km");
+  expect(searches[0]).toMatchObject({
+    lat: `${SAO_PAULO.lat}`,
+    lng: `${SAO_PAULO.lng}`,
+  });
+
+  await dragMap(page, 300, 200);
+  await button(page, "Go to my location").click();
+  await expect(
+    page.getByRole("img", { name: "You are here" }),
+  ).toBeInViewport();
+  await expect(button(page, "Search this area")).toHaveCount(0);
+});

@@ -1,0 +1,127 @@
+import { publishPost } from "../server/src/testing/posts.js";
+import { button, expect, NETWORK_DOWN, test } from "./support/fixtures.js";
+import {
+  at,
+  isSearch,
+  onList,
+  onMap,
+  pins,
+  seed,
+  slideTo,
+  summary,
+} from "./support/map.js";
+
+/** Holds each search back until the test lets it through with `await held[n]()`. */
+async function holdSearches(page) {
+  const held = [];
+  await page.route(isSearch, (route) => {
+    held.push(async () => {
+      const finished = page.waitForEvent(
+        "requestfinished",
+        (request) => request === route.request(),
+      );
+      await route.continue();
+      await finished;
+    });
+  });
+  return held;
+}
+
+test("pins stay while loading, a slow old answer is dropped, and a restart draws from the cache", async ({
+  server,
+  openApp,
+}) => {
+  await seed(server, [at(5), at(15, 180), at(40, 90)]);
+  const page = await openApp(await server.signIn());
+  await expect(summary(page)).toHaveText("1 pet within 10 km");
+  await page.waitForLoadState("networkidle");
+
+  const held = await holdSearches(page);
+  await slideTo(onMap(page), 20);
+  await expect(summary(page)).toContainText("Searching…");
+  await expect(pins(page)).toHaveCount(1);
+  await slideTo(onMap(page), 50);
+  await expect.poll(() => held.length).toBe(2);
+  await held[1]();
+  await expect(summary(page)).toHaveText("3 pets within 50 km");
+  await held[0]();
+  await page.getByTestId("filter-dog").click();
+  await expect(summary(page)).toHaveText("3 pets within 50 kmDog");
+
+  // No search is answered from here on. The distance and the chip do not come back.
+  await page.reload();
+  await expect(summary(page)).toHaveText("1 pet within 10 kmSearching…");
+  await expect(pins(page)).toHaveCount(1);
+});
+
+test("a failure is not an empty area, and offline the saved pins can still be filtered", async ({
+  server,
+  openApp,
+}) => {
+  await seed(server, [at(15), { ...at(15, 180), category: "found" }]);
+  const page = await openApp(await server.signIn(), {
+    expectedErrors: [NETWORK_DOWN, /status of 500/],
+  });
+  await expect(page.getByTestId("empty-area")).toBeVisible();
+
+  await page.route(isSearch, (route) =>
+    route.fulfill({ status: 500, json: { code: "server_error" } }),
+  );
+  await button(page, "Widen to 25 km").click();
+  await expect(page.getByRole("alert")).toHaveText(
+    "Could not load the pets in this area.",
+  );
+  await expect(page.getByText(/No pets/)).toHaveCount(0);
+  await page.unroute(isSearch);
+  await button(page, "Retry").click();
+  await expect(pins(page)).toHaveCount(2);
+
+  await page.context().setOffline(true);
+  await expect(page.getByTestId("offline-bar")).toBeVisible();
+  await expect(summary(page)).toHaveText(
+    /^2 pets within 25 kmSaved (just now|1 min ago)$/,
+  );
+  await page.getByTestId("filter-found").click();
+  await expect(pins(page)).toHaveAccessibleName(/^Found/);
+  await slideTo(onMap(page), 50);
+  await expect(summary(page)).toContainText("some may be missing");
+  await page.getByTestId("filter-cat").click();
+  await expect(page.getByTestId("search-offline")).toBeVisible();
+  await expect(page.getByText(/No pets/)).toHaveCount(0);
+
+  await seed(server, [{ ...at(40), category: "found", species: "cat" }]);
+  await page.context().setOffline(false);
+  await expect(pins(page, "found-cat")).toBeVisible();
+});
+
+test("a new post, its edit, its status and its hiding reach an open Map and List", async ({
+  server,
+  openApp,
+}) => {
+  const owner = await server.signIn();
+  const page = await openApp(await server.signIn());
+  await expect(page.getByTestId("empty-area")).toBeVisible();
+
+  const post = await publishPost(owner, at(3));
+  await pins(page, "lost").click();
+  await owner.patch(`/posts/${post.id}`, { breed: "Basset" });
+  await expect(page.getByTestId("preview-card")).toContainText("Basset");
+  await owner.post(`/posts/${post.id}/status`, { status: "found" });
+  await expect(pins(page, "located")).toHaveAccessibleName(
+    /^Found \(pet located\)/,
+  );
+  await owner.post(`/posts/${post.id}/status`, { status: "resolved" });
+  await expect(pins(page)).toHaveCount(0);
+  await expect(page.getByTestId("preview-card")).toHaveCount(0);
+
+  await page.getByTestId("tab-list").click();
+  const rows = onList(page).getByTestId("post-row");
+  await owner.post(`/posts/${post.id}/status`, { status: "open" });
+  await expect(rows).toHaveText([/Lost.*Basset/]);
+  for (let count = 0; count < 3; count++)
+    await (
+      await server.signIn()
+    ).post(`/posts/${post.id}/report`, { reason: "scam" });
+  await expect(rows).toHaveCount(0);
+  await expect(pins(page)).toHaveCount(0);
+});
