@@ -10,6 +10,7 @@ import { nearby } from "./nearby/index.js";
 import { places } from "./places/index.js";
 import { notifications } from "./notifications/index.js";
 import { personalData } from "./personal-data/index.js";
+import { connectionOptions, SILENCE_MS } from "./plugins/connections.js";
 import { handleErrors, sendError } from "./plugins/errors.js";
 import { addHttpBasics } from "./plugins/http.js";
 import { loggerOptions } from "./plugins/logging.js";
@@ -40,17 +41,19 @@ const FEATURES = [
 
 /**
  * Builds the whole server, ready to listen. `clock` gives the time in
- * milliseconds, and `output` takes the logs and any mail that is printed.
+ * milliseconds, `output` takes the logs and any mail that is printed, and a
+ * client that sends nothing for `silenceMs` is cut off.
  */
 export async function buildServer(
   settings,
-  { clock = Date.now, output = process.stdout } = {},
+  { clock = Date.now, output = process.stdout, silenceMs = SILENCE_MS } = {},
 ) {
   const app = Fastify({
     logger: loggerOptions(settings, output),
     bodyLimit: MAX_PAYLOAD_BYTES,
     trustProxy: (_address, hop) => hop < settings.trustProxy,
     frameworkErrors: sendError,
+    ...connectionOptions(silenceMs),
   });
   app.decorate("settings", settings);
   app.decorate("clock", clock);

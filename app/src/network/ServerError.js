@@ -14,7 +14,13 @@ export default class ServerError extends Error {
   get isPassing() {
     return (
       this.status >= 500 ||
-      ["offline", "cancelled", "server_error"].includes(this.code)
+      [
+        "offline",
+        "cancelled",
+        "server_error",
+        "database_unavailable",
+        "server_storage_full",
+      ].includes(this.code)
     );
   }
 }

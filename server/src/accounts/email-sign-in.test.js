@@ -26,12 +26,13 @@ async function startMailServer(t) {
   return { mailbox, url: `smtp://127.0.0.1:${smtp.server.address().port}` };
 }
 
-async function setUp(t) {
+async function setUp(t, env) {
   const { mailbox, url } = await startMailServer(t);
   const server = await startServer(t, {
     AUTH_STAND_IN: "",
     SMTP_URL: url,
     MAIL_FROM: "pets@example.org",
+    ...env,
   });
   const request = (body) =>
     server.guest.post("/auth/email/request", { email: EMAIL, ...body });
@@ -120,6 +121,40 @@ test("a network address is limited too, whatever it claims to forward", async (t
     body: { email: EMAIL },
   });
   assert.equal(statusCode, 429);
+});
+
+test("behind a proxy each client has its own limit, and an IPv6 network counts as one", async (t) => {
+  const { server } = await setUp(t, { TRUST_PROXY: "1" });
+  const tryFrom = async (forwardedFor) =>
+    (
+      await server.app.inject({
+        method: "POST",
+        url: "/auth/email/verify",
+        headers: { "x-forwarded-for": forwardedFor },
+        body: { email: EMAIL, code: "123456" },
+      })
+    ).statusCode;
+  for (const address of ["2001:db8:0:1::1", "203.0.113.7"])
+    assert.equal(await tryFrom(address), 401);
+  const { db } = server.app;
+  const uses = await db.selectFrom("quotaUses").selectAll().execute();
+  await db
+    .insertInto("quotaUses")
+    .values(
+      Array(QUOTAS.signInsPerNetwork.max - 1)
+        .fill(uses)
+        .flat(),
+    )
+    .execute();
+
+  for (const [forwardedFor, status] of [
+    ["2001:db8:0:1:ffff::2", 429],
+    ["::ffff:203.0.113.7", 429],
+    ["203.0.113.8, 203.0.113.7", 429],
+    ["2001:db8:0:2::1", 401],
+    ["203.0.113.8", 401],
+  ])
+    assert.equal(await tryFrom(forwardedFor), status, forwardedFor);
 });
 
 test("a mail server that refuses gives a 503, and sign-in works once it is back", async (t) => {

@@ -2,7 +2,7 @@ import { googleSignInSchema } from "@lost-pet-map/core";
 import { createRemoteJWKSet, errors, jwtVerify } from "jose";
 import { lock } from "../database/index.js";
 import { Refusal } from "../plugins/errors.js";
-import { limitPerNetwork } from "./email-sign-in.js";
+import { limitPerNetwork } from "./network-limit.js";
 import { findOrCreateUser } from "./users.js";
 
 const KEYS_URL = new URL("https://www.googleapis.com/oauth2/v3/certs");

@@ -2,7 +2,7 @@ import fs from "node:fs/promises";
 import Database from "better-sqlite3";
 import { sql } from "kysely";
 import { sqliteFile } from "../database/sqlite.js";
-import { fileNames, openPhotoStore, removePhoto } from "../media/index.js";
+import { copyPhoto, openPhotoStore, removePhoto } from "../media/index.js";
 
 const MAX_SNAPSHOTS = 5;
 
@@ -14,16 +14,6 @@ async function prepareFolder(folder) {
     );
   // It will hold the token-signing key.
   await fs.chmod(folder, 0o700);
-}
-
-/** Whether both of the photo's files were there to copy. */
-async function copyPhoto(source, target, id) {
-  for (const name of Object.values(fileNames(id))) {
-    const bytes = await source.get(name);
-    if (!bytes?.length) return false;
-    await target.put(name, bytes);
-  }
-  return true;
 }
 
 /**

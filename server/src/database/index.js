@@ -21,22 +21,27 @@ export async function lock(trx, key) {
   }
 }
 
-/** Connects to the database that the settings name, and brings its tables up to date. */
-export async function openDatabase(settings, log) {
-  const db = new Kysely({
-    dialect: settings.databaseUrl
-      ? postgresDialect(settings.databaseUrl, log)
-      : sqliteDialect(settings.dataDir),
+/** Connects to the database that the settings name. For `silenceMs`, see `createPool`. */
+export const connect = ({ databaseUrl, dataDir }, log, silenceMs) =>
+  new Kysely({
+    dialect: databaseUrl
+      ? postgresDialect(databaseUrl, log, silenceMs)
+      : sqliteDialect(dataDir),
   });
+
+/** Brings the database's tables up to date, and connects to it. */
+export async function openDatabase(settings, log) {
+  // A migration may take minutes, and so may the wait for another server's.
+  const db = connect(settings, log, 0);
   const provider = { getMigrations: async () => migrations };
   const { error } = await new Migrator({ db, provider }).migrateToLatest();
+  await db.destroy();
   if (error) {
-    await db.destroy();
     const setting = settings.databaseUrl ? "DATABASE_URL" : "DATA_DIR";
     throw new Error(
       `the database in ${setting} did not open: ${error.message || error.code}`,
       { cause: error },
     );
   }
-  return db;
+  return connect(settings, log);
 }

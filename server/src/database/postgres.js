@@ -1,17 +1,31 @@
+import { SECOND } from "@lost-pet-map/core";
 import { PostgresDialect } from "kysely";
 import pg from "pg";
 
 // Times, counts and geohashes are bigints well inside JavaScript's safe range.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
-export function createPool(connectionString, log) {
-  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 5000 });
+export const DATABASE_SILENCE_MS = 30 * SECOND;
+
+/** A connection on which nothing moves for `silenceMs` is given up. With 0 it never is. */
+export function createPool(url, log, silenceMs = DATABASE_SILENCE_MS) {
+  const pool = new pg.Pool({
+    connectionString: url,
+    connectionTimeoutMillis: 5 * SECOND,
+    // Frees the locks of a server whose machine vanished in mid-transaction.
+    idle_in_transaction_session_timeout: silenceMs,
+  });
   // Unheard, the error of a connection that the database dropped ends the process.
   const report = (err) => log.warn({ err }, "a database connection was lost");
   pool.on("error", report);
-  pool.on("connect", (client) => client.on("error", report));
+  pool.on("connect", (client) => {
+    client.on("error", report);
+    // TCP alone takes a quarter of an hour to notice a link that drops every packet.
+    const { stream } = client.connection;
+    stream.setTimeout(silenceMs, () => stream.destroy());
+  });
   return pool;
 }
 
-export const postgresDialect = (url, log) =>
-  new PostgresDialect({ pool: createPool(url, log) });
+export const postgresDialect = (url, log, silenceMs) =>
+  new PostgresDialect({ pool: createPool(url, log, silenceMs) });

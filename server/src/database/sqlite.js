@@ -12,11 +12,26 @@ const CACHE_KIB = 64 * 1024;
 
 export const sqliteFile = (dataDir) => path.join(dataDir, "database.sqlite");
 
+/** Opening a mistyped folder would create an empty database, and a copy of it would seem to succeed. */
+export function requireSqliteFile(dataDir) {
+  if (fs.existsSync(sqliteFile(dataDir))) return;
+  throw new Error(
+    `There is no database in ${dataDir}. Use the same settings as for the server.`,
+  );
+}
+
 // Taking the write lock first lets a transaction wait for an admin command
 // in another process, where upgrading from a read would fail at once.
 class WriteFirstDriver extends SqliteDriver {
   async beginTransaction(connection) {
     await connection.executeQuery(CompiledQuery.raw("begin immediate"));
+  }
+
+  async rollbackTransaction(connection) {
+    // On a full disk SQLite has rolled back by itself, and its complaint would hide the cause.
+    await super.rollbackTransaction(connection).catch((error) => {
+      if (!error.message.includes("no transaction is active")) throw error;
+    });
   }
 }
 

@@ -10,7 +10,7 @@ export {
   discardPhotos,
   discardUploadsOf,
 } from "./photos.js";
-export { fileNames, openPhotoStore, removePhoto } from "./store.js";
+export { copyPhoto, fileNames, openPhotoStore, removePhoto } from "./store.js";
 export { photoUrl, thumbnailUrl } from "./urls.js";
 
 export async function media(app) {

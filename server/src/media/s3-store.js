@@ -16,6 +16,10 @@ const withDeadline = (protocol) => ({
     ),
 });
 
+function blameStore(error) {
+  throw Object.assign(error, { outage: "photo_store_unavailable" });
+}
+
 async function ensureBucket(client, bucket) {
   if (await client.bucketExists(bucket)) return;
   await client.makeBucket(bucket).catch(async (error) => {
@@ -45,14 +49,18 @@ export async function openS3Store(address) {
 
   return {
     put: (name, bytes) =>
-      client.putObject(bucket, name, bytes, bytes.length, {
-        "Content-Type": "image/jpeg",
-      }),
+      client
+        .putObject(bucket, name, bytes, bytes.length, {
+          "Content-Type": "image/jpeg",
+        })
+        .catch(blameStore),
     get: (name) =>
-      client.getObject(bucket, name).then(buffer, (error) => {
-        if (error.code === "NoSuchKey") return null;
-        throw error;
-      }),
+      client
+        .getObject(bucket, name)
+        .then(buffer)
+        .catch((error) =>
+          error.code === "NoSuchKey" ? null : blameStore(error),
+        ),
     remove: (name) => client.removeObject(bucket, name),
   };
 }

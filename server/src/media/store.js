@@ -9,6 +9,16 @@ export const fileNames = (id) => ({
 export const removePhoto = (store, id) =>
   Promise.all(Object.values(fileNames(id)).map(store.remove));
 
+/** Gives whether both of the photo's files were there to copy. */
+export async function copyPhoto(source, target, id) {
+  for (const name of Object.values(fileNames(id))) {
+    const bytes = await source.get(name);
+    if (!bytes?.length) return false;
+    await target.put(name, bytes);
+  }
+  return true;
+}
+
 /**
  * Where the photos' bytes live: `put(name, bytes)` resolves once they are
  * durable, `get(name)` gives them or null, and `remove(name)` can be repeated.

@@ -1,5 +1,6 @@
 import multipart from "@fastify/multipart";
 import { PHOTO } from "@lost-pet-map/core";
+import pLimit from "p-limit";
 import { newId } from "../database/index.js";
 import { invalidInput, Refusal } from "../plugins/errors.js";
 import { refundQuota, spendQuota } from "../plugins/quotas.js";
@@ -8,10 +9,27 @@ import { DELETE_FILES_JOB } from "./photos.js";
 import { fileNames } from "./store.js";
 import { MEDIA_PATH, photoUrl } from "./urls.js";
 
+const UPLOADS_AT_ONCE = 6;
+
+/** Makes a user's further uploads wait unread, so that a burst of them cannot fill the memory. */
+function aFewPerUser(handler) {
+  const queues = new Map();
+  return (request, reply) => {
+    const { id } = request.user;
+    const queue = queues.get(id) ?? { size: 0, run: pLimit(UPLOADS_AT_ONCE) };
+    queues.set(id, queue);
+    queue.size += 1;
+    return queue.run(handler, request, reply).finally(() => {
+      if (--queue.size === 0) queues.delete(id);
+    });
+  };
+}
+
 const notOneFile = () => invalidInput("file", "must be one multipart file");
 
 async function readFile(request) {
-  if (!request.isMultipart()) throw notOneFile();
+  // The parser would wait for ever on a request that was dropped in the queue.
+  if (!request.isMultipart() || request.raw.destroyed) throw notOneFile();
   const part = await request.file().catch(() => null);
   if (part?.fieldname !== "file") throw notOneFile();
 
@@ -70,7 +88,7 @@ export async function uploadRoute(app, store) {
         consumes: ["multipart/form-data"],
       },
     },
-    async (request, reply) => {
+    aFewPerUser(async (request, reply) => {
       const bytes = await readFile(request);
       await checkHeader(bytes);
 
@@ -93,6 +111,6 @@ export async function uploadRoute(app, store) {
         throw error;
       }
       return reply.code(201).send({ url: photoUrl(photo.id) });
-    },
+    }),
   );
 }

@@ -48,6 +48,6 @@ export function defineModeratorMail(app) {
 export async function warnWithoutModerator({ db, log }) {
   if (await selectModerators(db).limit(1).executeTakeFirst()) return;
   log.warn(
-    "there is no moderator, so hidden posts stay hidden: run `npm run admin -- moderator EMAIL`",
+    "there is no moderator, so hidden posts stay hidden: run the admin command `moderator EMAIL`",
   );
 }

@@ -1,3 +1,5 @@
+import { outageCode } from "./outages.js";
+
 // Every code that the API answers with: its HTTP status and its English message.
 const REFUSALS = {
   // Any call
@@ -9,6 +11,11 @@ const REFUSALS = {
   unsupported_media_type: [415, "the request's content type is not supported"],
   rate_limited: [429, "too many requests; try again later"],
   server_error: [500, "the server could not complete the request"],
+  database_unavailable: [503, "the database is not answering; try again later"],
+  server_storage_full: [
+    507,
+    "the server has no room to store this; try again later",
+  ],
 
   // Accounts
   wrong_code: [401, "the code is wrong or has expired"],
@@ -24,6 +31,7 @@ const REFUSALS = {
   not_jpeg: [415, "the photo is not a JPEG"],
   heic_photo: [415, "the photo is HEIC; convert it to JPEG"],
   damaged_photo: [415, "the JPEG is damaged"],
+  photo_store_unavailable: [503, "the photo store failed; try again later"],
 
   // Posts and moderation
   not_owner: [403, "only the post's owner can do this"],
@@ -67,12 +75,13 @@ const FRAMEWORK_CODES = {
 /** Turns any error into the answer to give. Unexpected ones are logged and stay private. */
 export function toRefusal(error, log) {
   if (error instanceof Refusal) return error;
-  if (error.statusCode >= 400 && error.statusCode < 500) {
+  const outage = outageCode(error);
+  if (!outage && error.statusCode >= 400 && error.statusCode < 500) {
     const code = FRAMEWORK_CODES[error.statusCode] ?? "invalid_input";
     return new Refusal(code, { message: error.message });
   }
   log.error({ err: error }, "request failed");
-  return new Refusal("server_error");
+  return new Refusal(outage ?? "server_error");
 }
 
 export function sendError(error, request, reply) {

@@ -1,6 +1,8 @@
+import { isUtf8 } from "node:buffer";
 import compress from "@fastify/compress";
 import cors from "@fastify/cors";
 import helmet from "@fastify/helmet";
+import { invalidInput } from "./errors.js";
 
 // Google's sign-in, the web map's base layer when it has a key, and crash reports when they have a DSN.
 const GOOGLE = [
@@ -13,7 +15,23 @@ const SENTRY = "https://*.sentry.io";
 export const bearerToken = (request) =>
   /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
 
+function parseJsonBodies(app) {
+  const parse = app.getDefaultJsonParser("error", "error");
+  app.addContentTypeParser(
+    "application/json",
+    { parseAs: "buffer" },
+    (request, bytes, done) => {
+      // Many clients name the type even on a call that has no body.
+      if (bytes.length === 0) return done(null);
+      // Decoding would silently put "\ufffd" in place of each accent of another encoding.
+      if (!isUtf8(bytes)) return done(invalidInput("body", "must be UTF-8"));
+      parse(request, bytes.toString(), done);
+    },
+  );
+}
+
 export async function addHttpBasics(app) {
+  parseJsonBodies(app);
   await app.register(helmet, {
     contentSecurityPolicy: {
       directives: {

@@ -106,7 +106,11 @@ export const nextEvent = async (socket, name) =>
  * A real server on a free port, stopped when the test `t` ends. Its clock
  * stands still, unless it is `ticking`, and `advance(ms)` moves it.
  */
-export async function startServer(t, env = {}, { ticking = false } = {}) {
+export async function startServer(
+  t,
+  env = {},
+  { ticking = false, ...options } = {},
+) {
   const storage = await createScratchStorage();
   const settings = readSettings({ AUTH_STAND_IN: "1", ...storage.env, ...env });
   const startedAt = Date.now();
@@ -125,7 +129,11 @@ export async function startServer(t, env = {}, { ticking = false } = {}) {
     },
   };
   async function listen(port) {
-    server.app = await buildServer(settings, { clock: server.now, output });
+    server.app = await buildServer(settings, {
+      clock: server.now,
+      output,
+      ...options,
+    });
     server.origin = await server.app.listen({ host: "127.0.0.1", port });
     server.guest = apiClient(server.origin);
   }

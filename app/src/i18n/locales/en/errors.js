@@ -9,6 +9,9 @@ export default {
   unsupported_media_type: "This kind of file cannot be sent.",
   rate_limited: "You have reached the limit for now. Try again after {{when}}.",
   server_error: "The server has a problem. Try again in a moment.",
+  database_unavailable: "The server is unavailable. Try again in a moment.",
+  photo_store_unavailable: "Photos are unavailable. Try again in a moment.",
+  server_storage_full: "The server is out of space. Try again later.",
   wrong_code: "That code is wrong or has expired.",
   bad_google_token: "Google could not confirm this sign-in.",
   google_unavailable:

@@ -10,6 +10,11 @@ export default {
   rate_limited:
     "Você atingiu o limite por enquanto. Tente de novo após {{when}}.",
   server_error: "O servidor está com um problema. Tente de novo em instantes.",
+  database_unavailable:
+    "O servidor está indisponível. Tente de novo em instantes.",
+  photo_store_unavailable:
+    "As fotos estão indisponíveis. Tente de novo em instantes.",
+  server_storage_full: "O servidor está sem espaço. Tente de novo mais tarde.",
   wrong_code: "Este código está errado ou expirou.",
   bad_google_token: "O Google não confirmou este acesso.",
   google_unavailable: "O Google está fora de alcance. Entre com o seu e-mail.",

@@ -1,0 +1,17 @@
+import { randomInt } from "node:crypto";
+import { test } from "node:test";
+import { startInstallation } from "./support/installation.js";
+
+const KILLS = Number(process.env.KILLS ?? 3);
+
+test(`nothing acknowledged is lost or doubled over ${KILLS} kills under load`, async (t) => {
+  const { servers, addLoad } = await startInstallation(t);
+  const [server] = servers;
+  const load = addLoad();
+  for (let kills = 0; kills < KILLS; kills++) {
+    await load.progress(randomInt(20, 120));
+    await server.stop("SIGKILL");
+    await server.start();
+  }
+  t.diagnostic(await load.verify());
+});
