@@ -1,10 +1,10 @@
-import fs from "node:fs";
 import path from "node:path";
 import { openDatabase } from "../database/index.js";
-import { sqliteFile } from "../database/sqlite.js";
+import { requireSqliteFile } from "../database/sqlite.js";
 import { readSettings } from "../settings.js";
 import { makeModerator, suspend } from "./accounts.js";
 import { backUp } from "./backup.js";
+import { moveToPostgres } from "./move.js";
 
 // `run({db, settings, resolvePath}, ...args)` gives the line to print.
 const COMMANDS = {
@@ -23,9 +23,16 @@ const COMMANDS = {
     help: "Copy the embedded database and the photos into a new folder",
     run: backUp,
   },
+  move: {
+    args: [],
+    help: "Copy a stopped server's DATA_DIR into DATABASE_URL and S3_URL",
+    run: moveToPostgres,
+  },
 };
 
 const USAGE = [
+  "With no command, lost-pet-map runs the server. Its settings come from the environment.",
+  "",
   "Commands:",
   ...Object.entries(COMMANDS).map(
     ([name, { args, help }]) =>
@@ -40,12 +47,7 @@ export async function runAdminCommand([name, ...args], environment) {
   if (command?.args?.length !== args.length) throw new Error(USAGE);
 
   const settings = readSettings(environment);
-  // Opening would create an empty database, and a backup of it would seem to succeed.
-  if (!settings.databaseUrl && !fs.existsSync(sqliteFile(settings.dataDir))) {
-    throw new Error(
-      `There is no database in ${settings.dataDir}. Set DATA_DIR or DATABASE_URL as for the server.`,
-    );
-  }
+  if (!settings.databaseUrl) requireSqliteFile(settings.dataDir);
   // npm runs a script from the package's root, and keeps the caller's folder in INIT_CWD.
   const resolvePath = (typed) =>
     path.resolve(environment.INIT_CWD ?? "", typed);
