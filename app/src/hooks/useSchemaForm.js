@@ -21,7 +21,8 @@ export default function useSchemaForm(
   async function resolver(...args) {
     const { values, errors } = await ajvResolver(
       schema,
-      validatorOptions,
+      // It compiles the schema at each keystroke, and checking it first would more than double that.
+      { ...validatorOptions, validateSchema: false },
     )(...args);
     const problems = Object.entries({
       ...Object.fromEntries(
