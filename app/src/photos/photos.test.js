@@ -4,6 +4,7 @@ import {
   picked,
   picker,
 } from "~/testing/photoDevice";
+import { File } from "expo-file-system";
 import { beginSession, signOut } from "~/stores/session";
 import { createMember } from "~/testing/members";
 import { discardPhoto, pickPhotos, uploadPhoto } from ".";
@@ -18,6 +19,7 @@ test("a file that is only labelled JPEG is converted, and the server takes it (e
     ...[1280, 1280, "JPEG", 80, 0, null, false],
     { mode: "contain", onlyScaleDown: true },
   );
+  expect(new File(createResizedImage.mock.lastCall[0]).exists).toBe(false);
   const onProgress = jest.fn();
   const url = await uploadPhoto(ref, { onProgress });
   expect((await member.http.get(url)).headers["content-type"]).toBe(

@@ -1,5 +1,6 @@
 import ImageResizer from "@bam.tech/react-native-image-resizer";
 import { PHOTO } from "@lost-pet-map/core";
+import { File, Paths } from "expo-file-system";
 
 /**
  * Gives the address of an upright JPEG without metadata. The system decodes the picked file by
@@ -17,5 +18,7 @@ export async function resizeToJpeg({ uri }, quality) {
     false,
     { mode: "contain", onlyScaleDown: true },
   );
+  // The picker's full-size copy still says where the photo was taken.
+  if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
   return resized.uri;
 }

@@ -44,6 +44,9 @@ jest.doMock("expo-file-system", () => ({
   File: Item,
   Directory: Item,
   Paths: {
+    get cache() {
+      return { uri: toUri(folder("cache")) };
+    },
     get document() {
       return toUri(folder("documents"));
     },
