@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
-import { describeError, formatDateTime } from "~/i18n/format";
+import { formatDateTime } from "~/i18n/format";
 import { useConnection } from "~/network/connection";
 import { useOutbox } from "~/outbox";
-import { useDraftProgress } from "~/stores/publishing";
+import { describeDraftRefusal, useDraftProgress } from "~/stores/publishing";
 
 const ICONS = {
   unfinished: "pencil-outline",
@@ -33,7 +33,7 @@ export default function useDraftStatus({ id, postId }) {
     progress,
     icon: ICONS[state],
     text: t(`form.${postId ? "editState" : "postState"}.${state}`, {
-      reason: entry?.refusal && describeError(entry.refusal),
+      reason: entry?.refusal && describeDraftRefusal(entry.refusal),
       when: entry?.limitedUntil && formatDateTime(entry.limitedUntil),
     }),
   };

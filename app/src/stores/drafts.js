@@ -65,3 +65,8 @@ export async function discardDraft(id) {
   await discardEntry(id);
   await forgetDraft(id);
 }
+
+export async function discardEditOf(postId) {
+  const edit = resumableDraft(postId);
+  if (edit) await discardDraft(edit.id);
+}

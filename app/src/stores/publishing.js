@@ -95,6 +95,12 @@ async function sendContent({ clientId, payload }, keep, write) {
   return post;
 }
 
+// The form checks all that the server does, so only a wrong clock gets a date refused.
+export const describeDraftRefusal = (refusal) =>
+  refusal.field === "eventDate"
+    ? i18n.t("form.dateAhead")
+    : describeError(refusal);
+
 const patchPost = (id, content) =>
   api.patch(`/posts/${encodeURIComponent(id)}`, content);
 
@@ -106,7 +112,11 @@ const draftWrite = (words, send) => ({
       showToast(describeError(error));
     }),
   onRefused: (_entry, error) =>
-    showToast(i18n.t(`${words}.refused`, { reason: describeError(error) })),
+    showToast(
+      i18n.t(`${words}.refused`, {
+        reason: describeDraftRefusal(error.body ?? error),
+      }),
+    ),
   async cleanUp({ clientId }) {
     if (findDraft(clientId)?.isSubmitted) await forgetDraft(clientId);
   },

@@ -10,7 +10,7 @@ import { createMember } from "~/testing/members";
 import { until } from "~/testing/until";
 import { valuesOf } from "./draftContent";
 import { discardDraft, findDraft, hasUnsentDrafts, saveDraft } from "./drafts";
-import { withPendingChanges } from "./posts";
+import { deletePost, withPendingChanges } from "./posts";
 import { submitDraft, withdrawDraft } from "./publishing";
 import { beginSession, restoreSession } from "./session";
 
@@ -168,4 +168,10 @@ test("an edit that arrived unanswered can still be undone", async () => {
   await change("edit", { size: post.size });
   await submitDraft("edit");
   expect(await allSent()).toMatchObject([{ size: post.size }]);
+});
+
+test("deleting a post drops its unsaved edit", async () => {
+  const post = await beginEdit(1);
+  await deletePost(post.id);
+  expect(await allSent()).toEqual([]);
 });

@@ -11,6 +11,18 @@ jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,
 );
+// Android's dialogs, which the library looks for as it is imported.
+for (const dialog of [
+  "DatePicker",
+  "TimePicker",
+  "MaterialDatePicker",
+  "MaterialTimePicker",
+]) {
+  jest.doMock(
+    `@react-native-community/datetimepicker/src/specs/NativeModule${dialog}`,
+    () => ({}),
+  );
+}
 jest.mock("expo-crypto", () => ({
   getRandomValues: require("node:crypto").getRandomValues,
 }));

@@ -137,7 +137,7 @@ const useStyles = themedStyles(({ colors }) => {
   };
   return {
     column: { gap: 8 },
-    row: { flexDirection: "row", gap: 8 },
+    row: { flexDirection: "row", flexWrap: "wrap", gap: 8 },
     category: {
       ...tile,
       flexDirection: "row",
@@ -153,7 +153,14 @@ const useStyles = themedStyles(({ colors }) => {
       justifyContent: "center",
     },
     words: { flex: 1 },
-    species: { ...tile, flex: 1, gap: 4, padding: 4, paddingVertical: 12 },
+    species: {
+      ...tile,
+      flexGrow: 1,
+      minWidth: 96,
+      gap: 4,
+      padding: 4,
+      paddingVertical: 12,
+    },
     chosenSpecies: {
       borderColor: colors.primary,
       backgroundColor: colors.primary,

@@ -39,7 +39,10 @@ export default function Queued({ draft, onLeave }) {
   return (
     <Page
       footer={
-        <Button onPress={isRefused ? change : onLeave}>
+        <Button
+          mode={state === "sending" ? "outlined" : "contained"}
+          onPress={isRefused ? change : onLeave}
+        >
           {t(isRefused ? "form.queued.correct" : "form.queued.done")}
         </Button>
       }

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { useRef, useState } from "react";
 import { FormProvider } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { Keyboard, StyleSheet, View } from "react-native";
@@ -9,7 +9,7 @@ import { showToast } from "~/components/Toasts";
 import DiscardDraftSheet from "~/containers/DiscardDraftSheet";
 import { useConnection } from "~/network/connection";
 import { isWorthKeeping } from "~/stores/draftContent";
-import { findDraft, forgetDraft } from "~/stores/drafts";
+import { findDraft } from "~/stores/drafts";
 import { submitDraft } from "~/stores/publishing";
 import DetailsStep from "./DetailsStep";
 import KindStep from "./KindStep";
@@ -32,15 +32,6 @@ export default function Wizard({ id, post, onStartOver, onEdited }) {
   const Step = STEPS[step];
 
   useStepBack(step > 0 ? () => goTo(step - 1) : null);
-
-  // Two taps and a change of mind leave no draft behind.
-  useEffect(
-    () => () => {
-      const draft = findDraft(id);
-      if (draft && !isWorthKeeping(draft)) forgetDraft(id);
-    },
-    [id],
-  );
 
   // A text field comes into view by taking the focus. The choices are at either end of their step.
   function showError() {

@@ -1,8 +1,10 @@
 import { useCallback, useEffect, useState } from "react";
+import { showToast } from "~/components/Toasts";
 import useSchemaForm from "~/hooks/useSchemaForm";
+import i18n from "~/i18n";
 import { openAccountId } from "~/storage/account";
-import { valuesOf } from "~/stores/draftContent";
-import { findDraft, saveDraft } from "~/stores/drafts";
+import { isWorthKeeping, valuesOf } from "~/stores/draftContent";
+import { findDraft, forgetDraft, saveDraft } from "~/stores/drafts";
 import { blankValues, formRules, formSchema } from "./steps";
 
 function openingDraft(id, post) {
@@ -18,6 +20,14 @@ function openingDraft(id, post) {
     base,
     values: { ...blankValues(), ...base, eventDate },
   };
+}
+
+/** As the form closes. Two taps and a change of mind leave no draft behind. */
+function settleDraft(id) {
+  const draft = findDraft(id);
+  if (!draft || draft.isSubmitted) return;
+  if (!isWorthKeeping(draft)) forgetDraft(id);
+  else showToast(i18n.t(draft.postId ? "form.editKept" : "form.draftKept"));
 }
 
 /** The form and its step, stored as a draft at each change. `save(more)` resolves once stored. */
@@ -59,6 +69,8 @@ export default function useDraftForm(id, post) {
       }),
     [subscribe, save, id, opening],
   );
+
+  useEffect(() => () => settleDraft(id), [id]);
 
   return {
     form,

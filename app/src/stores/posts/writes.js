@@ -6,6 +6,7 @@ import { describeError } from "~/i18n/format";
 import { api } from "~/network/api";
 import { defineWrite, discardEntry, enqueue, useOutbox } from "~/outbox";
 import { bindToAccount } from "~/storage/account";
+import { discardEditOf } from "../drafts";
 import { forgetPost, rememberPost } from "./cache";
 import { postLane } from "./pending";
 
@@ -88,6 +89,7 @@ defineWrite("post-delete", {
     });
     forgetPost(postId, { forGood: true });
     await discardRefused(postId);
+    await discardEditOf(postId);
     showToast(i18n.t("post.delete.done"));
   },
   onRefused: (_entry, error) => showToast(describeError(error)),

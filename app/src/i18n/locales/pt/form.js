@@ -6,6 +6,10 @@ export default {
   publish: "Publicar",
   resumed: "Seu rascunho está como você deixou.",
   startOver: "Recomeçar",
+  draftKept: "Ainda não publicado. O rascunho fica em Minhas publicações.",
+  editKept:
+    "Suas alterações ainda não foram salvas. Elas ficam em Minhas publicações.",
+  dateAhead: "A data está no futuro. Confira o relógio do celular.",
   notSaved: "O celular não conseguiu salvar o rascunho. Libere espaço.",
   notPublished: "Ainda não publicado",
   published: "Seu alerta está no mapa.",
