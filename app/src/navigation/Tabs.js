@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Icon from "~/components/Icon";
 import useInterruptedForm from "~/hooks/useInterruptedForm";
@@ -11,6 +12,12 @@ import useNotificationTaps from "./useNotificationTaps";
 
 const Tab = createBottomTabNavigator();
 const Nothing = () => null;
+
+// In a browser, the keyboard would still reach the controls of a tab that is merely covered.
+function isBehind({ navigation, route }) {
+  const { routes, index } = navigation.getState();
+  return routes[index].key !== route.key;
+}
 
 export default function Tabs() {
   const { t } = useTranslation();
@@ -26,14 +33,16 @@ export default function Tabs() {
   useNotificationTaps();
   return (
     <Tab.Navigator
-      screenOptions={{
+      screenOptions={(tab) => ({
+        sceneStyle:
+          isBehind(tab) && Platform.select({ web: { visibility: "hidden" } }),
         header: (props) => <Header {...props} />,
         tabBarInactiveTintColor: colors.onSurfaceVariant,
         tabBarLabelPosition: "below-icon",
         tabBarLabelStyle: { ...STRONG, fontSize: 11, lineHeight: 15 },
         tabBarAllowFontScaling: false,
         tabBarStyle: { height: 58 + insets.bottom },
-      }}
+      })}
     >
       {TABS.map(({ name, scene = Nothing, icon, opens }) => (
         <Tab.Screen

@@ -35,4 +35,8 @@ jest.mock("expo-secure-store", () => {
   };
 });
 
-afterEach(() => require("~/storage/account").closeAccount());
+afterEach(() => {
+  // First, or a screen would follow the stores as they empty, outside act().
+  require("@testing-library/react-native/pure").cleanup();
+  require("~/storage/account").closeAccount();
+});

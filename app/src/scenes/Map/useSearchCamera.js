@@ -8,8 +8,8 @@ import {
 } from "~/containers/MapCanvas/camera";
 import { useSearch } from "~/stores/search";
 
-// Room for the chips above the circle, and for its label below.
-const MARGIN = { x: 14, y: 54 };
+// Room for a pin that stands on the circle's edge, clear of the chips.
+const MARGIN = { x: 20, y: 90 };
 const AWAY_POINTS = 24;
 
 /** A camera that frames each new centre and distance. `away`: the user has moved it off the centre. */

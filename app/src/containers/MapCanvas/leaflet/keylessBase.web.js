@@ -78,7 +78,9 @@ function writeNames(map, names, places) {
       groundLabel(
         position,
         place.name,
-        taken.length <= MAJOR_NAMES ? "pet-map-major" : "",
+        taken.length <= MAJOR_NAMES
+          ? "pet-map-name pet-map-major"
+          : "pet-map-name",
       ),
     );
   }

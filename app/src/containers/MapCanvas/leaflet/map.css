@@ -50,6 +50,10 @@
     0 0 3px var(--land),
     0 0 4px var(--land);
 }
+/* Under its point, where a pin or the centre that stands there leaves it readable. */
+.pet-map-name span {
+  top: 16px;
+}
 .pet-map-major span {
   font-family: var(--strong);
   font-size: 13px;
