@@ -14,7 +14,7 @@ export default {
   tabs: {
     Map: "Mapa",
     List: "Lista",
-    NewPost: "Novo alerta",
+    NewPost: "Publicar",
     Chats: "Conversas",
     Profile: "Perfil",
   },
