@@ -12,6 +12,7 @@ export default function ConfirmSheet({
   text,
   confirmLabel,
   danger,
+  disabled,
   onConfirm,
   onDismiss,
   children,
@@ -34,7 +35,13 @@ export default function ConfirmSheet({
       {text && <Text variant="bodyLarge">{text}</Text>}
       {children}
       {error && <Notice tone="error" text={describeError(error)} />}
-      <Button testID="confirm" danger={danger} loading={busy} onPress={confirm}>
+      <Button
+        testID="confirm"
+        danger={danger}
+        disabled={disabled}
+        loading={busy}
+        onPress={confirm}
+      >
         {confirmLabel}
       </Button>
       <Button mode="text" onPress={onDismiss}>

@@ -1,5 +1,5 @@
 import { hasBeenReopened, statusWord } from "@lost-pet-map/core";
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
@@ -10,6 +10,8 @@ import RadioRow from "~/components/RadioRow";
 import Sheet from "~/components/Sheet";
 import { changeStatus, statusChoices } from "~/stores/posts";
 import ReopenNote from "./ReopenNote";
+
+const DOUBLE_TAP_MS = 350;
 
 /** What follows a move, as `[glyph, translation key]`: on the map, in chats, and for undoing it. */
 function consequencesOf(post, status) {
@@ -48,6 +50,12 @@ export default function StatusSheet({ post: current, offersAll, onDismiss }) {
     ...statusChoices(current, Date.now()),
   }));
   const [move, setMove] = useState(moves[0]);
+  // Confirm rises right under the button that opened it, and a move may be for good.
+  const [isArmed, setArmed] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setArmed(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   if (!move) {
     return (
@@ -68,6 +76,7 @@ export default function StatusSheet({ post: current, offersAll, onDismiss }) {
     <ConfirmSheet
       title={isChoice ? t("post.actions.changeStatus") : say("question")}
       confirmLabel={say("confirm")}
+      disabled={!isArmed}
       onConfirm={() => changeStatus(post, move.status)}
       onDismiss={onDismiss}
     >

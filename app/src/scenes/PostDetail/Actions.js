@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Text } from "react-native-paper";
 import Button from "~/components/Button";
 import Icon from "~/components/Icon";
@@ -60,6 +60,8 @@ export function OwnerActions({ post, onOpen }) {
 /** Tells those who are helping that they can stop. It sits by the buttons, to be seen at any scroll. */
 function News({ post }) {
   const { t } = useTranslation();
+  // In large text, the whole of it would leave no room for the post.
+  const isBrief = useWindowDimensions().fontScale > 1.3;
   if (post.status === "open") return null;
   const news = post.status === "found" ? "located" : post.category;
   return (
@@ -67,7 +69,7 @@ function News({ post }) {
       testID="post-news"
       tone="success"
       title={t(`post.news.${news}.title`)}
-      text={t(`post.news.${news}.text`)}
+      text={!isBrief && t(`post.news.${news}.text`)}
     />
   );
 }

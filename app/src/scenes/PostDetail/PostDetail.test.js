@@ -107,7 +107,13 @@ describe("Post Detail", () => {
     jest
       .spyOn(api, "post")
       .mockRejectedValue(new ServerError({ code: "not_owner" }, 403));
-    await press("Mark as Found");
+    fireEvent.press(button("Mark as Found"));
+    // The second half of a double tap confirms nothing.
+    expect(button("Yes, pet located")).toBeDisabled();
+    await waitFor(
+      () => expect(button("Yes, pet located")).toBeEnabled(),
+      PATIENT,
+    );
     await press("Yes, pet located");
     await waitFor(() => expect(button("Got it")).not.toBeNull(), PATIENT);
     await press("Got it");
