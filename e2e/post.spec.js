@@ -8,11 +8,17 @@ import {
   NETWORK_DOWN,
   test,
 } from "./support/fixtures.js";
+import { chooseFiles, next, plainPhotos, submit } from "./support/form.js";
 import { loseSignal, openPost, report, statusOn } from "./support/posts.js";
 
 const reportCountOf = async (owner, { id }) =>
   (await owner.get(`/posts/${id}`)).body.reportCount;
-const widthOf = (photo) => () => photo.evaluate((image) => image.naturalWidth);
+async function expectLoaded(page, label) {
+  await expect(page.getByAltText(label)).not.toHaveJSProperty(
+    "naturalWidth",
+    0,
+  );
+}
 
 test("a shared link opens the whole post after sign-in", async ({
   server,
@@ -115,9 +121,7 @@ test("acceptance 8: auto-hide", async ({ server, openApp }) => {
     "Hidden pending review",
   );
   await button(newDevice, /Beagle/).click();
-  await expect
-    .poll(widthOf(newDevice.getByAltText("Photo 1 of 1")))
-    .toBeGreaterThan(0);
+  await expectLoaded(newDevice, "Photo 1 of 1");
 });
 
 test("acceptance 9: duplicate report", async ({ server, openApp }) => {
@@ -163,4 +167,34 @@ test("offline, a post opens from the cache and a report waits; past the limit it
     /limit of 20 reports a day.*after .*\d:\d\d/,
   );
   expect(await reportCountOf(owner, post)).toBe(0);
+  await expectLoaded(page, "Photo 1 of 1");
+});
+
+test("an edit made offline shows on the post while it waits, new photo included", async ({
+  server,
+  openApp,
+}) => {
+  const owner = await server.signIn();
+  const post = await publishPost(owner);
+  const page = await openPost(openApp, owner, post, {
+    expectedErrors: [NETWORK_DOWN],
+  });
+  const restoreSignal = await loseSignal(page);
+  await button(page, "Edit").click();
+  await next(page);
+  await chooseFiles(page, await plainPhotos(1));
+  await expect(page.getByTestId("form-photo")).toHaveCount(2);
+  await next(page);
+  await page.getByTestId("form-description").fill("Last seen by the bakery.");
+  await next(page);
+  await submit(page);
+
+  await expect(page.getByTestId("change-waiting")).toBeVisible();
+  await expect(page.getByTestId("post-about")).toContainText("by the bakery");
+  await button(page, "Next photo").click();
+  await expectLoaded(page, "Photo 2 of 2");
+  restoreSignal();
+  await expect(page.getByTestId("change-waiting")).toBeHidden();
+  await expect(page.getByTestId("post-about")).toContainText("by the bakery");
+  expect((await owner.get(`/posts/${post.id}`)).body.photoUrls).toHaveLength(2);
 });

@@ -35,6 +35,7 @@ test("acceptance 5: status change", async ({ server, openApp }) => {
   await expect(page.getByTestId("confirm-sheet")).toContainText(
     /stays on the map.*cannot be undone/,
   );
+  await expect(page.getByTestId("confirm")).toBeEnabled();
   await expectAccessible(page);
   await confirm(page);
   await expect(statusOn(page)).toContainText("Found (pet located)");
