@@ -9,12 +9,10 @@ import { nextEvent, startServer } from "../src/testing/server.js";
 import { beginRequest } from "./support/raw-request.js";
 
 const JSON_BODY = { "content-type": "application/json" };
-const ENDLESS_UPLOAD = {
-  "content-type": "multipart/form-data; boundary=b",
-  "content-length": 1e12,
-};
+const MULTIPART = { "content-type": "multipart/form-data; boundary=b" };
+const ENDLESS_UPLOAD = { ...MULTIPART, "transfer-encoding": "chunked" };
 const FILE_PART =
-  '--b\r\nContent-Disposition: form-data; name="file"; filename="a.jpg"\r\n\r\n';
+  'ffffffff\r\n--b\r\nContent-Disposition: form-data; name="file"; filename="a.jpg"\r\n\r\n';
 
 // The bodies here never end, so an answer proves that the server did not wait to hold them.
 test("what is too large is refused before the rest of it arrives", async (t) => {
@@ -40,6 +38,10 @@ test("what is too large is refused before the rest of it arrives", async (t) => 
     `ffffffff\r\n${pastLimit}`,
   );
   await assertTooLarge("payload_too_large", `GET /?${"q".repeat(20_000)}`);
+  await assertTooLarge("photo_too_large", "POST /media", {
+    ...MULTIPART,
+    "content-length": 1e12,
+  });
   await assertTooLarge(
     "photo_too_large",
     "POST /media",

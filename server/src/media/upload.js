@@ -1,5 +1,5 @@
 import multipart from "@fastify/multipart";
-import { PHOTO } from "@lost-pet-map/core";
+import { MAX_PAYLOAD_BYTES, PHOTO } from "@lost-pet-map/core";
 import pLimit from "p-limit";
 import { newId } from "../database/index.js";
 import { invalidInput, Refusal } from "../plugins/errors.js";
@@ -23,6 +23,11 @@ function aFewPerUser(handler) {
       if (--queue.size === 0) queues.delete(id);
     });
   };
+}
+
+async function refuseStatedExcess({ headers }) {
+  if (headers["content-length"] > PHOTO.maxBytes + MAX_PAYLOAD_BYTES)
+    throw new Refusal("photo_too_large");
 }
 
 const notOneFile = () => invalidInput("file", "must be one multipart file");
@@ -83,6 +88,7 @@ export async function uploadRoute(app, store) {
   app.post(
     MEDIA_PATH,
     {
+      preHandler: refuseStatedExcess,
       schema: {
         summary: "Upload a JPEG, as the multipart part named file",
         consumes: ["multipart/form-data"],
