@@ -29,6 +29,8 @@ const schema = {
   },
 };
 
+export const SETTING_NAMES = Object.keys(schema.properties);
+
 const LOOPBACK = /^(localhost|::1|127(\.\d{1,3}){3})$/;
 
 function findConflict(env) {
