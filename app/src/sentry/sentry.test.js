@@ -39,9 +39,12 @@ test("a report says where the code failed, and holds nothing personal", async ()
   };
   jest.replaceProperty(globalThis, "__DEV__", false);
 
+  // Importing Sentry starts a timer, which would outlive the test.
+  jest.useFakeTimers();
+  const Sentry = require("@sentry/react-native");
+  jest.useRealTimers();
   const { startCrashReports, reportCrash } = require(".");
   startCrashReports();
-  const Sentry = require("@sentry/react-native");
   Sentry.addBreadcrumb({
     type: "http",
     data: { url: `/posts?lat=${PRIVATE.position}` },
