@@ -1,6 +1,6 @@
 import { CATEGORIES, SPECIES } from "@lost-pet-map/core";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Text } from "react-native-paper";
 import FieldNote from "~/components/FieldNote";
 import Icon from "~/components/Icon";
@@ -62,13 +62,15 @@ function SpeciesChoice({ species, isChosen, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
+  // Three to a row, and fewer under large text.
+  const flexBasis = 90 * useWindowDimensions().fontScale;
   const color = isChosen ? colors.onPrimary : colors.onSurface;
   return (
     <Touchable
       role="radio"
       aria-checked={isChosen}
       testID={`form-species-${species}`}
-      style={[styles.species, isChosen && styles.chosenSpecies]}
+      style={[styles.species, { flexBasis }, isChosen && styles.chosenSpecies]}
       onPress={onPress}
     >
       <Icon name={SPECIES_ICONS[species]} size={32} color={color} />
@@ -156,7 +158,6 @@ const useStyles = themedStyles(({ colors }) => {
     species: {
       ...tile,
       flexGrow: 1,
-      minWidth: 96,
       gap: 4,
       padding: 4,
       paddingVertical: 12,
