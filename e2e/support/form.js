@@ -1,5 +1,5 @@
 import { jpeg } from "../../server/src/testing/posts.js";
-import { expect } from "./fixtures.js";
+import { button, expect } from "./fixtures.js";
 
 export const DESCRIPTION = "Slipped her lead by the park gate.";
 
@@ -62,3 +62,8 @@ export async function submit(page) {
 
 export const postsOf = async (member) =>
   (await member.get("/users/me/posts")).body.posts;
+
+export async function openMyPosts(page) {
+  await page.getByTestId("tab-profile").click();
+  await button(page, /My posts/).click();
+}
