@@ -35,8 +35,8 @@ jest.mock("expo-secure-store", () => {
   };
 });
 
-afterEach(() => {
+afterEach(async () => {
   // First, or a screen would follow the stores as they empty, outside act().
-  require("@testing-library/react-native/pure").cleanup();
+  await require("@testing-library/react-native/pure").cleanupAsync();
   require("~/storage/account").closeAccount();
 });
