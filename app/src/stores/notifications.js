@@ -1,3 +1,5 @@
+import { SECOND } from "@lost-pet-map/core";
+import debounce from "lodash.debounce";
 import { showToast } from "~/components/Toasts";
 import i18n from "~/i18n";
 import { describeMessage, describePet } from "~/i18n/chatWords";
@@ -19,6 +21,7 @@ import { useUser } from "./session";
 
 let chatOnScreen = null;
 let hasAsked = false;
+let lastId = null;
 
 /** Keeps a chat's notifications back until the function that it gives is called. */
 export function silenceChat(id) {
@@ -75,11 +78,21 @@ async function wordNearby({ id, postId }) {
 
 const WORDINGS = { message: wordMessage, nearby: wordNearby };
 
+// Stands in where the system may not notify. A burst of messages must not cover the screen.
+const toast = debounce(showToast, 4 * SECOND, {
+  leading: true,
+  trailing: false,
+  maxWait: 4 * SECOND,
+});
+
 PushService.onNotification(async (data) => {
+  // A message that comes during a reconnect is both heard and found in the list.
+  if (data.id === lastId) return;
+  lastId = data.id;
   const words = await WORDINGS[data.kind]?.(data);
   if (!words || !useUser.getState().user) return;
   if (!(await PushService.raise({ ...words, data })))
-    showToast(`${words.title}: ${words.body}`);
+    toast(`${words.title}: ${words.body}`);
 });
 
 // The server notifies only open sockets, so what came during a gap is announced from here.

@@ -27,7 +27,7 @@ export default function Bubble({ row, otherName, onOpenPhoto, onOpenOptions }) {
     time,
     state && t(`chat.state.${state}`),
   ];
-  const openOptions = text ? () => onOpenOptions(row) : undefined;
+  const openOptions = text || row.entry ? () => onOpenOptions(row) : undefined;
 
   return (
     <View

@@ -15,6 +15,8 @@ import {
 } from "~/stores/unsentTexts";
 import { REGULAR, themedStyles, TOUCH_TARGET, useTheme } from "~/theme";
 
+// Well past what can be sent, so that a long paste is kept whole to be cut down by hand.
+const MAX_KEPT_LENGTH = 5 * MAX_MESSAGE_LENGTH;
 // A phone's field grows with its text by itself; a browser's must be told to.
 const GROWS = Platform.select({ web: { fieldSizing: "content" } });
 
@@ -79,6 +81,7 @@ export default function Composer({ chat }) {
         <TextInput
           ref={input}
           multiline
+          maxLength={MAX_KEPT_LENGTH}
           testID="composer"
           accessibilityLabel={t("chat.composer.label")}
           accessibilityHint={t("chat.composer.hint")}

@@ -1,38 +1,26 @@
 import { FlashList } from "@shopify/flash-list";
 import { useEffect, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
+import { AccessibilityInfo } from "react-native";
 import { describeMessage, describePerson } from "~/i18n/chatWords";
 import { markRead } from "~/stores/conversations";
 import Bubble from "./Bubble";
 import LatestButton from "./LatestButton";
 import { DayMark, SafetyNote, UnreadMark } from "./Markers";
-import MessageOptions from "./MessageOptions";
 import OlderMessages from "./OlderMessages";
-import PhotoViewer from "./PhotoViewer";
+import useFollowEnd from "./useFollowEnd";
 import useOlderMessages from "./useOlderMessages";
 
-// Within this share of its height from the end, the list follows new messages.
-const FOLLOW_WITHIN = 0.15;
-const POSITION = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: FOLLOW_WITHIN,
-  animateAutoScrollToBottom: false,
-};
+const POSITION = { startRenderingFromBottom: true };
 const VIEWABILITY = { minimumViewTime: 100 };
 const MARKS = { start: SafetyNote, day: DayMark, unread: UnreadMark };
 
-const isFarFromEnd = ({ contentOffset, contentSize, layoutMeasurement }) =>
-  contentSize.height - contentOffset.y >
-  layoutMeasurement.height * (1 + FOLLOW_WITHIN);
-
 /** A message counts as read once it has been in view. */
-function useReadMark(id, rows, lastSeenKey, isOnScreen) {
+function useReadMark(id, rows, lastSeenKey, canRead) {
   const seenIndex = rows.findLastIndex(({ key }) => key === lastSeenKey);
   const seq = rows.findLast((row, at) => at <= seenIndex && row.seq)?.seq;
   useEffect(() => {
-    if (isOnScreen && seq) markRead(id, seq);
-  }, [id, seq, isOnScreen]);
+    if (canRead && seq) markRead(id, seq);
+  }, [id, seq, canRead]);
 }
 
 /** Calls `react(row)` for each message that joins the end of the list. */
@@ -45,21 +33,36 @@ function useNewLastRow(last, react) {
   });
 }
 
-export default function MessageList({ chat, rows, unreadIndex, isOnScreen }) {
-  const { t } = useTranslation();
+export default function MessageList({
+  chat,
+  history,
+  place,
+  isOnScreen,
+  ...openers
+}) {
   const list = useRef();
-  const older = useOlderMessages(chat.id);
-  const [initialIndex] = useState(unreadIndex >= 0 ? unreadIndex : undefined);
-  const [seen, setSeen] = useState({ isEnd: true });
-  const [isScrolledUp, setScrolledUp] = useState(false);
-  const [photoRow, setPhotoRow] = useState(null);
-  const [optionsRow, setOptionsRow] = useState(null);
+  const { rows } = history;
+  const hasOlder = rows[0].type !== "start";
+  const [firstIndex] = useState(() =>
+    rows.findIndex(({ key }) => key === place.current),
+  );
+  const end = useFollowEnd(list, firstIndex < 0);
+  const older = useOlderMessages(
+    list,
+    chat.id,
+    hasOlder && isOnScreen && !history.isFetching,
+  );
+  const [inView, setInView] = useState([]);
   const otherName = describePerson(chat.other);
-  const toLatest = () => list.current.scrollToEnd({ animated: false });
 
-  useReadMark(chat.id, rows, seen.key, isOnScreen);
+  useEffect(() => {
+    if (!isOnScreen) return;
+    place.current = end.isFollowing ? null : (inView[0]?.key ?? place.current);
+  });
+  const lastSeen = end.isFollowing ? rows.at(-1) : inView.at(-1);
+  useReadMark(chat.id, rows, lastSeen?.key, isOnScreen && history.holdsUnread);
   useNewLastRow(rows.at(-1), (row) => {
-    if (row.state === "waiting") toLatest();
+    if (row.state === "waiting") end.toEnd();
     else if (!row.isMine && isOnScreen)
       AccessibilityInfo.announceForAccessibility(
         `${otherName}: ${describeMessage(row)}`,
@@ -69,31 +72,11 @@ export default function MessageList({ chat, rows, unreadIndex, isOnScreen }) {
   function renderRow({ item }) {
     const Mark = MARKS[item.type];
     if (Mark) return <Mark time={item.time} />;
-    return (
-      <Bubble
-        row={item}
-        otherName={otherName}
-        onOpenPhoto={setPhotoRow}
-        onOpenOptions={setOptionsRow}
-      />
-    );
-  }
-
-  function noteViewable({ viewableItems }) {
-    const last = viewableItems.at(-1);
-    if (last)
-      setSeen({
-        key: last.key,
-        isEnd: last.index >= list.current?.props.data.length - 1,
-      });
+    return <Bubble row={item} otherName={otherName} {...openers} />;
   }
 
   return (
-    <View
-      role="region"
-      aria-label={t("chat.history.label")}
-      style={styles.fill}
-    >
+    <>
       <FlashList
         ref={list}
         testID="message-list"
@@ -103,39 +86,30 @@ export default function MessageList({ chat, rows, unreadIndex, isOnScreen }) {
           imageUrl || photoRef ? "photo" : type
         }
         renderItem={renderRow}
-        initialScrollIndex={initialIndex}
+        initialScrollIndex={firstIndex < 0 ? undefined : firstIndex}
         maintainVisibleContentPosition={POSITION}
-        onStartReached={older.load}
-        onStartReachedThreshold={1}
         ListHeaderComponent={
           <OlderMessages
-            hasOlder={rows[0].type !== "start"}
+            hasOlder={hasOlder}
             failed={older.failed}
             onRetry={older.load}
           />
         }
         viewabilityConfig={VIEWABILITY}
-        onViewableItemsChanged={noteViewable}
-        onScroll={({ nativeEvent }) => setScrolledUp(isFarFromEnd(nativeEvent))}
+        onViewableItemsChanged={({ viewableItems }) => setInView(viewableItems)}
+        onLoad={end.onLoad}
+        onLayout={end.onResize}
+        onContentSizeChange={end.onResize}
+        onCommitLayoutEffect={older.loadIfNear}
+        onScroll={(event) => {
+          end.onScroll(event);
+          older.loadIfNear();
+        }}
         keyboardShouldPersistTaps="handled"
       />
-      {(isScrolledUp || !seen.isEnd) && (
-        <LatestButton unreadCount={chat.unreadCount} onPress={toLatest} />
+      {!end.isFollowing && (
+        <LatestButton unreadCount={chat.unreadCount} onPress={end.toEnd} />
       )}
-      {photoRow && (
-        <PhotoViewer
-          row={rows.find(({ key }) => key === photoRow.key) ?? photoRow}
-          onDismiss={() => setPhotoRow(null)}
-        />
-      )}
-      {optionsRow && (
-        <MessageOptions
-          row={optionsRow}
-          onDismiss={() => setOptionsRow(null)}
-        />
-      )}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });

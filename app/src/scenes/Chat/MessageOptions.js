@@ -5,8 +5,9 @@ import Button from "~/components/Button";
 import Sheet from "~/components/Sheet";
 import { showToast } from "~/components/Toasts";
 import { formatDateTime } from "~/i18n/format";
+import { discardEntry } from "~/outbox";
 
-/** A message's text, where a part such as a phone number can be selected, or all of it copied. */
+/** Copies a message, or lets a part such as a phone number be selected. One unsent can be discarded. */
 export default function MessageOptions({ row, onDismiss }) {
   const { t } = useTranslation();
 
@@ -22,12 +23,26 @@ export default function MessageOptions({ row, onDismiss }) {
       testID="message-options"
       onDismiss={onDismiss}
     >
-      <Text variant="bodyLarge" selectable dataDetectorType="phoneNumber">
-        {row.text}
-      </Text>
-      <Button icon="content-copy" onPress={copy}>
-        {t("chat.message.copy")}
-      </Button>
+      {row.text !== "" && (
+        <>
+          <Text variant="bodyLarge" selectable dataDetectorType="phoneNumber">
+            {row.text}
+          </Text>
+          <Button icon="content-copy" onPress={copy}>
+            {t("chat.message.copy")}
+          </Button>
+        </>
+      )}
+      {row.entry && (
+        <Button
+          mode="outlined"
+          danger
+          icon="delete-outline"
+          onPress={() => discardEntry(row.entry.clientId).then(onDismiss)}
+        >
+          {t("common.discard")}
+        </Button>
+      )}
       <Button mode="text" onPress={onDismiss}>
         {t("common.close")}
       </Button>

@@ -24,7 +24,14 @@ export default function MessagePhoto({
   ...props
 }) {
   if (photoRef)
-    return <LocalPhoto photoRef={photoRef} style={styles.layer} {...props} />;
+    return (
+      <LocalPhoto
+        key={photoRef}
+        photoRef={photoRef}
+        style={styles.layer}
+        {...props}
+      />
+    );
   // On a weak signal the small one comes long before the other, which then covers it.
   return [`${imageUrl}?size=thumb`, imageUrl].map((url) => (
     <PatientPhoto key={url} url={url} style={styles.layer} {...props} />

@@ -7,7 +7,7 @@ import Loading from "~/components/Loading";
 import { describeError } from "~/i18n/format";
 import { silenceChat } from "~/stores/notifications";
 import Footer from "./Footer";
-import MessageList from "./MessageList";
+import Messages from "./Messages";
 import Openers from "./Openers";
 import PostStrip from "./PostStrip";
 import TopBar from "./TopBar";
@@ -17,7 +17,8 @@ import useRows from "./useRows";
 
 function Conversation({ chat, isFresh }) {
   const isOnScreen = useOnScreen();
-  const rows = useRows(chat, isFresh);
+  const history = useRows(chat, isFresh);
+  const { rows } = history;
   const { id } = chat;
   useEffect(
     () => (id && isOnScreen ? silenceChat(id) : undefined),
@@ -28,14 +29,12 @@ function Conversation({ chat, isFresh }) {
     if (!rows) return <Loading />;
     if (!rows.some(({ type }) => type === "message"))
       return <Openers chat={chat} />;
-    const unreadIndex = rows.findIndex(({ type }) => type === "unread");
     return (
-      <MessageList
+      <Messages
         // The mark can come a moment after the cached messages. The list then opens again, at it.
-        key={unreadIndex >= 0}
+        key={rows.some(({ type }) => type === "unread")}
         chat={chat}
-        rows={rows}
-        unreadIndex={unreadIndex}
+        history={history}
         isOnScreen={isOnScreen}
       />
     );

@@ -2,10 +2,11 @@ import { useCallback, useEffect, useRef, useState } from "react";
 import { resync } from "~/network/socket";
 import { loadOlder } from "~/stores/history";
 
-/** `load()` fetches the page above. After a failure, the next reconnect does. */
-export default function useOlderMessages(id) {
+/** Fetches the page above once the list's top is near. After a failure, a tap or a reconnect does. */
+export default function useOlderMessages(listRef, id, canLoad) {
   const [failed, setFailed] = useState(false);
   const isLoading = useRef(false);
+
   const load = useCallback(async () => {
     if (isLoading.current) return;
     isLoading.current = true;
@@ -14,5 +15,15 @@ export default function useOlderMessages(id) {
     isLoading.current = false;
   }, [id]);
   useEffect(() => (failed ? resync.on(load) : undefined), [failed, load]);
-  return { failed, load };
+
+  // Not onStartReached, which stays silent if a page leaves the list still near its top.
+  const loadIfNear = useCallback(() => {
+    const list = listRef.current;
+    if (!canLoad || failed || !list) return;
+    if (list.getAbsoluteLastScrollOffset() < list.getWindowSize().height)
+      load();
+  }, [listRef, canLoad, failed, load]);
+  useEffect(loadIfNear, [loadIfNear]);
+
+  return { failed, load, loadIfNear };
 }

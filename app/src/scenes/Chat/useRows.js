@@ -6,29 +6,18 @@ import { catchUpHistory, trimHistory, useHistories } from "~/stores/history";
 import { waitingMessages } from "~/stores/outgoing";
 import { buildRows } from "./buildRows";
 
-/** Where the unread began as the chat opened. What arrives while it is open gets no mark. */
-function useUnreadMark({ unreadCount, readSeq }, isFresh) {
-  const [mark, setMark] = useState({});
-  if (!mark.isFinal && (unreadCount > 0 || isFresh))
-    setMark({ isFinal: true, after: unreadCount > 0 ? readSeq : undefined });
-  return mark.after;
-}
+const NONE = [];
 
-/** The chat's rows, kept current, or null for the moment that it takes to read them from disk. */
-export default function useRows(chat, isFresh) {
-  const { id, key, other, otherReadSeq, lastSeq } = chat;
-  const messages = useHistories(({ byId }) => byId[id]);
-  const queued = useOutbox(
-    useShallow((outbox) =>
-      waitingMessages(outbox).filter(({ lane }) => lane === key),
-    ),
-  );
-  const unreadAfter = useUnreadMark(chat, isFresh);
-
+/** Keeps a history current while it is shown. Gives "fetching", "failed" or "done". */
+function useCatchUp(id) {
+  const [progress, setProgress] = useState("fetching");
   useEffect(() => {
     if (!id) return;
-    // A failure changes nothing: the next reconnect asks again.
-    const catchUp = () => catchUpHistory(id).catch(() => {});
+    const catchUp = () =>
+      catchUpHistory(id).then(
+        () => setProgress("done"),
+        () => setProgress("failed"),
+      );
     catchUp();
     const stop = resync.on(catchUp);
     return () => {
@@ -36,18 +25,55 @@ export default function useRows(chat, isFresh) {
       trimHistory(id);
     };
   }, [id]);
+  return progress;
+}
 
-  const isReading = !messages && lastSeq > 0 && queued.length === 0;
-  return useMemo(
+/** Where the unread began as the chat opened. What arrives while it is open gets no mark. */
+function useUnreadMark({ unreadCount, readSeq, other }, messages, isFresh) {
+  const [mark, setMark] = useState({});
+  if (mark.isFinal) return mark.after;
+  const hasUnread =
+    unreadCount > 0 ||
+    messages.some(
+      ({ seq, senderId }) => seq > readSeq && senderId === other.id,
+    );
+  if (hasUnread || isFresh)
+    setMark({ isFinal: true, after: hasUnread ? readSeq : undefined });
+}
+
+/**
+ * `rows` is null for the moment that it takes to read them from disk. `holdsUnread` says that
+ * none of the unread is still to be fetched: until then, seeing the last one must not read them all.
+ */
+export default function useRows(chat, isFresh) {
+  const { id, key, other, otherReadSeq, lastSeq, readSeq } = chat;
+  const messages = useHistories(({ byId }) => byId[id] ?? NONE);
+  const queued = useOutbox(
+    useShallow((outbox) =>
+      waitingMessages(outbox).filter(({ lane }) => lane === key),
+    ),
+  );
+  const progress = useCatchUp(id);
+  const unreadAfter = useUnreadMark(chat, messages, isFresh);
+
+  const isReading = messages === NONE && lastSeq > 0 && queued.length === 0;
+  const rows = useMemo(
     () =>
       isReading
         ? null
         : buildRows({
             chat: { other, otherReadSeq },
-            messages: messages ?? [],
+            messages,
             queued,
             unreadAfter,
           }),
     [isReading, other, otherReadSeq, messages, queued, unreadAfter],
   );
+  const pastMark = messages.filter(({ seq }) => seq > readSeq);
+  const hasNoGap = pastMark.every(({ seq }, at) => seq === readSeq + at + 1);
+  return {
+    rows,
+    isFetching: progress === "fetching",
+    holdsUnread: hasNoGap || progress === "done",
+  };
 }

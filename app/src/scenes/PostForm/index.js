@@ -8,6 +8,7 @@ import usePost from "~/hooks/usePost";
 import { describeError } from "~/i18n/format";
 import { randomId } from "~/lib/randomId";
 import { resumableDraft, useDrafts } from "~/stores/drafts";
+import { offerNotifications } from "~/stores/notifications";
 import { loadPost } from "~/stores/posts";
 import { whenPublished } from "~/stores/publishing";
 import Queued from "./Queued";
@@ -46,6 +47,7 @@ export default function PostForm({ navigation, route }) {
       whenPublished(id, (published) => {
         if (isLeaving) return;
         setLeaving(true);
+        offerNotifications();
         dispatchHere(
           navigation,
           StackActions.replace("PostDetail", {
