@@ -45,6 +45,9 @@ export async function askServer(name, payload) {
   return answer;
 }
 
+/** Replaces a socket that only looks open, as one does after a change of network. */
+export const checkLink = () => askServer("link:check", {}).catch(() => {});
+
 /** Catches up now, without waiting out the socket's backoff. */
 export function catchUp() {
   if (!openAccountId()) return;

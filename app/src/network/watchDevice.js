@@ -1,15 +1,20 @@
 import NetInfo from "@react-native-community/netinfo";
 import { AppState } from "react-native";
 import { probeServer } from "./connection";
-import { catchUp } from "./socket";
+import { catchUp, checkLink } from "./socket";
 
 /** Looks at the connection again when the network changes or the app comes back. */
 export function watchDevice() {
   // Left on, NetInfo would probe an address of Google's.
   NetInfo.configure({ reachabilityShouldRun: () => false });
-  const stopNetInfo = NetInfo.addEventListener(probeServer);
+  const stopNetInfo = NetInfo.addEventListener(() => {
+    probeServer();
+    checkLink();
+  });
   const appState = AppState.addEventListener("change", (state) => {
-    if (state === "active") catchUp();
+    if (state !== "active") return;
+    checkLink();
+    catchUp();
   });
   return () => {
     stopNetInfo();

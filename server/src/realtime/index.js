@@ -138,6 +138,9 @@ export async function addRealtime(app) {
     events.set(name, { check: compileCheck(schema), confirmsSignIn, handler });
   });
 
+  // Answered so that the app can tell a live link from a dead one.
+  app.onSocketEvent("link:check", { schema: {} }, () => {});
+
   app.addHook("preClose", async () => {
     closing = true;
     while (unanswered > 0) await sleep(10);
