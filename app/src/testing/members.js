@@ -5,8 +5,8 @@ import { randomId } from "~/lib/randomId";
 export async function createMember(
   displayName = "Member",
   email = `${randomId()}@example.com`,
+  baseURL = process.env.EXPO_PUBLIC_API_URL,
 ) {
-  const baseURL = process.env.EXPO_PUBLIC_API_URL;
   const { token } = (
     await axios.post(`${baseURL}/auth/email/verify`, { email, code: "000000" })
   ).data;

@@ -1,0 +1,56 @@
+import { startFaultyProxy } from "~/testing/faultyProxy";
+
+let proxy, api, requests;
+
+/** Gives `verdict` on each request, and counts them. */
+function failRequests(verdict, { times = Infinity } = {}) {
+  requests = 0;
+  proxy.judge = (bytes) =>
+    /^[A-Z]+ \//.test(bytes) && ++requests <= times ? verdict : undefined;
+}
+
+beforeAll(async () => {
+  const origin = process.env.EXPO_PUBLIC_API_URL;
+  proxy = await startFaultyProxy(origin);
+  process.env.EXPO_PUBLIC_API_URL = proxy.origin;
+  jest.isolateModules(() => {
+    // The app's own client, with a timeout that a test can sit out.
+    const axios = require("axios");
+    const { create } = axios;
+    axios.create = (config) => create({ ...config, timeout: 2000 });
+    ({ api } = require("./api"));
+  });
+  process.env.EXPO_PUBLIC_API_URL = origin;
+});
+afterAll(() => proxy.stop());
+
+describe("only reads retry, timeouts included (axios-retry#66)", () => {
+  test.each(["post", "patch", "delete"])(
+    "a dropped %s is sent once",
+    async (method) => {
+      failRequests("cut");
+      await expect(api[method]("/users/me")).rejects.toMatchObject({
+        code: "offline",
+      });
+      expect(requests).toBe(1);
+    },
+  );
+
+  test("a dropped read is tried three times", async () => {
+    failRequests("cut");
+    await expect(api.get("/config")).rejects.toMatchObject({ code: "offline" });
+    expect(requests).toBe(3);
+  });
+
+  test("a read that timed out is tried again", async () => {
+    failRequests("drop", { times: 1 });
+    await expect(api.get("/config")).resolves.toHaveProperty("publicUrl");
+    expect(requests).toBeGreaterThan(1);
+  });
+
+  test("a refused read is not", async () => {
+    failRequests(undefined);
+    await expect(api.get("/users/me")).rejects.toMatchObject({ status: 401 });
+    expect(requests).toBe(1);
+  });
+});

@@ -1,0 +1,169 @@
+import fs from "node:fs";
+import os from "node:os";
+import path from "node:path";
+import { setTimeout as sleep } from "node:timers/promises";
+import { startChatPhone } from "~/testing/chatPhone";
+import { holdsMessageAck, startFaultyProxy } from "~/testing/faultyProxy";
+import { createMember } from "~/testing/members";
+import { publishAs } from "~/testing/ownPosts";
+import { keptPhotosOf } from "~/testing/photoDevice";
+import { until } from "~/testing/until";
+import { spawnServer } from "../../../server/src/testing/process";
+
+const SEED = Number(process.env.CHAT_SEED ?? 1);
+const EACH = 1000;
+const PHOTO_SHARE = 0.025;
+const APP_KILLS = 3;
+const SERVER_KILLS = 2;
+const MAX_WAITING = 25;
+const FAST_SERVER = path.join(
+  __dirname,
+  "../../../server/src/testing/serve-fast-clock.js",
+);
+
+/** Numbers from 0 to 1. The seed fixes what is sent and when a side dies; timing does the rest. */
+function seeded(seed) {
+  let state = (seed * 2654435761) % 2147483647;
+  return () => (state = (state * 48271) % 2147483647) / 2147483647;
+}
+
+/** `count` places among a side's messages, one in each equal stretch. */
+const spread = (count, random) =>
+  new Set(
+    Array.from({ length: count }, (_, at) =>
+      Math.floor(((at + random()) * EACH) / count),
+    ),
+  );
+
+const cleanUps = [];
+afterAll(async () => {
+  for (const cleanUp of cleanUps.reverse()) await cleanUp();
+});
+
+async function startBadNetwork() {
+  const dataDir = fs.mkdtempSync(path.join(os.tmpdir(), "lost-pet-map-"));
+  const env = { DATA_DIR: dataDir, CLOCK_START: Date.now() };
+  let server = await spawnServer(env, FAST_SERVER);
+  const proxy = await startFaultyProxy(server.origin);
+  cleanUps.push(async () => {
+    proxy.stop();
+    await server.stop();
+    fs.rmSync(dataDir, { recursive: true });
+  });
+
+  const faults = { acksDropped: 0, cuts: 0 };
+  const random = seeded(SEED);
+  function judge(bytes) {
+    const fault = holdsMessageAck(bytes) ? "acksDropped" : "cuts";
+    if (random() > { acksDropped: 0.015, cuts: 0.005 }[fault]) return;
+    faults[fault] += 1;
+    return "cut";
+  }
+  async function crashServer() {
+    await server.stop("SIGKILL");
+    server = await spawnServer(env, FAST_SERVER);
+    proxy.target = server.origin;
+  }
+  return { proxy, judge, faults, crashServer };
+}
+
+test(`2,000 messages through cuts, lost acknowledgements and crashes leave one history (seed ${SEED})`, async () => {
+  const { proxy, judge, faults, crashServer } = await startBadNetwork();
+  const owner = await createMember("Owner", undefined, proxy.origin);
+  const finder = await createMember("Finder", undefined, proxy.origin);
+  const post = await publishAs(owner);
+
+  async function runSide(member, other, { seed, serverKills = 0 }) {
+    const random = seeded(seed);
+    const [appKills, crashes] = [
+      spread(APP_KILLS, random),
+      spread(serverKills, random),
+    ];
+    const side = {
+      member,
+      sent: [],
+      app: await startChatPhone(member, proxy.origin),
+    };
+    cleanUps.push(() => side.app.kill());
+    const key = side.app.chatKey(post.id, finder.user.id);
+    side.conversation = () =>
+      side.app.findByChatKey(side.app.useConversations.getState(), key);
+    if (member === owner)
+      await until(() => expect(side.conversation()).toBeDefined());
+
+    for (let at = 0; at < EACH; at += 1) {
+      const [photoRef] =
+        random() < PHOTO_SHARE ? await side.app.pickPhotos("gallery") : [];
+      const text = photoRef ? "" : `${member.user.displayName} ${at} 🐾`;
+      const chat = {
+        key,
+        postId: post.id,
+        other: other.user,
+        ...side.conversation(),
+      };
+      const { clientId } = await side.app.sendMessage(chat, { text, photoRef });
+      side.sent.push({ clientId, text, hasPhoto: Boolean(photoRef) });
+
+      if (crashes.has(at)) await crashServer();
+      if (appKills.has(at)) {
+        side.app.kill();
+        side.app = await startChatPhone(member, proxy.origin, side.app.disk);
+      }
+      while (side.app.waiting().length > MAX_WAITING) {
+        expect(side.app.waiting().filter(({ refusal }) => refusal)).toEqual([]);
+        await sleep(20);
+      }
+    }
+    await until(() => expect(side.app.waiting()).toEqual([]), 60_000);
+    return side;
+  }
+
+  proxy.judge = judge;
+  const sides = await Promise.all([
+    runSide(finder, owner, { seed: SEED + 1, serverKills: SERVER_KILLS }),
+    runSide(owner, finder, { seed: SEED + 2 }),
+  ]);
+  proxy.judge = () => {};
+
+  const histories = [];
+  for (const { app, conversation } of sides) {
+    const { id } = conversation();
+    // The end arrives unasked. What lies above it comes as the user scrolls.
+    await until(() => {
+      const held = app.messagesIn(id);
+      expect([held.at(-1).seq, held[0].seq + held.length - 1]).toEqual([
+        2 * EACH,
+        2 * EACH,
+      ]);
+      expect(conversation()).toMatchObject({
+        lastSeq: 2 * EACH,
+        unreadCount: EACH,
+      });
+    });
+    while (app.messagesIn(id)[0].seq > 1) await app.loadOlder(id);
+    histories.push(app.messagesIn(id));
+  }
+
+  const [history, otherHistory] = histories;
+  expect(otherHistory).toEqual(history);
+  expect(history.map(({ seq }) => seq)).toEqual(
+    Array.from({ length: 2 * EACH }, (_, at) => at + 1),
+  );
+  for (const { member, sent } of sides) {
+    const arrived = history
+      .filter(({ senderId }) => senderId === member.user.id)
+      .map(({ clientId, text, imageUrl }) => ({
+        clientId,
+        text,
+        hasPhoto: Boolean(imageUrl),
+      }));
+    expect(arrived).toEqual(sent);
+    expect(keptPhotosOf(member.user)).toEqual([]);
+  }
+  const photos = history.filter(({ imageUrl }) => imageUrl);
+  for (const { imageUrl } of photos)
+    await Promise.all([owner, finder].map(({ http }) => http.get(imageUrl)));
+  expect(
+    Math.min(photos.length, faults.acksDropped, faults.cuts),
+  ).toBeGreaterThan(10);
+}, 300_000);

@@ -1,0 +1,200 @@
+import { startChatPhone } from "~/testing/chatPhone";
+import { holdsMessageAck, startFaultyProxy } from "~/testing/faultyProxy";
+import { createMember } from "~/testing/members";
+import { publishAs } from "~/testing/ownPosts";
+import { until } from "~/testing/until";
+
+const cleanUps = [];
+afterEach(() => cleanUps.splice(0).forEach((cleanUp) => cleanUp()));
+
+/** A member's phone behind a proxy of its own. */
+async function startSide(member, other, post, requesterId) {
+  const proxy = await startFaultyProxy(process.env.EXPO_PUBLIC_API_URL);
+  const side = {
+    ...member,
+    proxy,
+    app: await startChatPhone(member, proxy.origin),
+  };
+  cleanUps.push(() => side.app.kill(), proxy.stop);
+  const key = side.app.chatKey(post.id, requesterId);
+  await until(() =>
+    expect(side.app.useConversations.getState().loaded).toBe(true),
+  );
+
+  return Object.assign(side, {
+    conversation: () =>
+      side.app.findByChatKey(side.app.useConversations.getState(), key),
+    texts: () =>
+      side.app.messagesIn(side.conversation()?.id).map(({ text }) => text),
+    send: (content) =>
+      side.app.sendMessage(
+        { key, postId: post.id, other: other.user, ...side.conversation() },
+        content,
+      ),
+    settle: () => until(() => expect(side.app.waiting()).toEqual([])),
+    goOffline() {
+      proxy.judge = () => "cut";
+      proxy.cutAll();
+    },
+    goOnline() {
+      proxy.judge = () => {};
+      side.app.catchUp();
+    },
+    async restart() {
+      side.app.kill();
+      side.app = await startChatPhone(member, proxy.origin, side.app.disk);
+    },
+  });
+}
+
+async function startPair() {
+  const [owner, finder] = [
+    await createMember("Owner"),
+    await createMember("Finder"),
+  ];
+  const post = await publishAs(owner);
+  return {
+    post,
+    owner: await startSide(owner, finder, post, finder.user.id),
+    finder: await startSide(finder, owner, post, finder.user.id),
+  };
+}
+
+/** The pair once the finder's "Hello" has reached the owner. */
+async function startTalking() {
+  const pair = await startPair();
+  await pair.finder.send({ text: "Hello" });
+  await until(() => expect(pair.owner.conversation().unreadCount).toBe(1));
+  await pair.finder.settle();
+  return { ...pair, id: pair.owner.conversation().id };
+}
+
+test("a dropped acknowledgement leaves one row, one bubble and one unread (socket.io#5334)", async () => {
+  const { owner, finder } = await startPair();
+  let dropped = 0;
+  finder.proxy.judge = (bytes) =>
+    holdsMessageAck(bytes) && dropped++ < 2 ? "cut" : undefined;
+  await finder.send({ text: "Once" });
+  await finder.settle();
+
+  expect(dropped).toBe(3);
+  await until(() => expect(owner.conversation()).toBeDefined());
+  const { id, unreadCount } = owner.conversation();
+  const { messages } = (await owner.http.get(`/conversations/${id}/messages`))
+    .data;
+  expect([messages.length, unreadCount]).toEqual([1, 1]);
+  expect([owner.texts(), finder.texts()]).toEqual([["Once"], ["Once"]]);
+});
+
+test("a photo, then text, queued offline, survive a restart and arrive in order (socket.io#3414)", async () => {
+  const { owner, finder } = await startPair();
+  finder.goOffline();
+  const [photoRef] = await finder.app.pickPhotos("gallery");
+  await finder.send({ photoRef });
+  await finder.send({ text: "Is this her?" });
+  await finder.restart();
+  finder.goOnline();
+  await until(() => expect(owner.texts()).toEqual(["", "Is this her?"]));
+});
+
+test("a message sent once the conversation exists does not overtake the one that started it", async () => {
+  const { owner, finder } = await startPair();
+  finder.proxy.judge = (bytes) =>
+    bytes.includes("POST /media") ? "cut" : undefined;
+  await finder.send({ photoRef: (await finder.app.pickPhotos("gallery"))[0] });
+  await until(() => expect(finder.conversation()).toBeDefined());
+  await finder.send({ text: "Second" });
+  finder.goOnline();
+  await until(() => expect(owner.texts()).toEqual(["", "Second"]));
+});
+
+test("a photo whose upload has expired is uploaded again", async () => {
+  const { owner, finder, id } = await startTalking();
+  const [photoRef] = await finder.app.pickPhotos("gallery");
+  const chat = { id, other: owner.user };
+  const payload = { chat, text: "", photoRef, imageUrl: "/media/expired.jpg" };
+  await finder.app.enqueue({ kind: "message", lane: "any", payload });
+  const imageUrl = await until(() => owner.app.messagesIn(id)[1].imageUrl);
+  expect((await owner.http.get(imageUrl)).status).toBe(200);
+});
+
+test("a gap in seq is noticed and fetched, with no reconnect", async () => {
+  const { owner, finder } = await startTalking();
+  owner.proxy.judge = (bytes) =>
+    /"message:new".*"Lost"/.test(bytes) ? "drop" : undefined;
+  await finder.send({ text: "Lost" });
+  await until(() => expect(owner.proxy.dropped).toBe(1));
+  await finder.send({ text: "Heard" });
+  await until(() => {
+    expect(owner.texts()).toEqual(["Hello", "Lost", "Heard"]);
+    expect(owner.conversation().unreadCount).toBe(3);
+  });
+});
+
+test("a socket that only looks open is replaced, and what it missed is fetched", async () => {
+  const { owner, finder } = await startTalking();
+  owner.proxy.muteAll();
+  await finder.send({ text: "Into the void" });
+  await finder.settle();
+  const missed = [];
+  owner.app.conversationsListed.on((list) => missed.push(...list.missed));
+  await owner.app.checkLink();
+  await until(() => expect(owner.texts()).toEqual(["Hello", "Into the void"]));
+  await until(() => expect(missed).toMatchObject([{ lastSeq: 2 }]));
+  await expect(owner.app.askServer("link:check", {})).resolves.toEqual({
+    ok: true,
+  });
+});
+
+test("a chat opens offline after a restart, and what is read there reaches the sender later", async () => {
+  const { owner, finder, id } = await startTalking();
+  await owner.app.catchUpHistory(id);
+  owner.goOffline();
+  await owner.restart();
+  await owner.app.restoreHistory(id);
+  expect(owner.texts()).toEqual(["Hello"]);
+
+  owner.app.markRead(id, 1);
+  await finder.send({ text: "Unread" });
+  await finder.settle();
+  await owner.restart();
+  owner.goOnline();
+  await until(() => expect(finder.conversation().otherReadSeq).toBe(1));
+  expect(owner.conversation()).toMatchObject({
+    readSeq: 1,
+    lastSeq: 2,
+    unreadCount: 1,
+  });
+});
+
+test("a block holds at once offline, and a message waits for the unblock before it", async () => {
+  const { owner, finder } = await startTalking();
+  owner.goOffline();
+  await owner.app.blockUser(finder.user);
+  expect(owner.app.isBlocked(finder.user.id)).toBe(true);
+  owner.goOnline();
+  await owner.settle();
+  await finder.send({ text: "Refused" });
+  await until(() =>
+    expect(finder.app.waiting()[0].refusal.code).toBe("blocked"),
+  );
+
+  let unblocks = 0;
+  owner.proxy.judge = (bytes) =>
+    bytes.includes("DELETE /users") && unblocks++ === 0 ? "cut" : undefined;
+  await owner.app.unblockUser(finder.user.id);
+  await owner.send({ text: "Sorry" });
+  await owner.settle();
+  await until(() => expect(finder.texts()).toEqual(["Hello", "Sorry"]));
+});
+
+test("a first message to a post that was resolved meanwhile is refused, and kept", async () => {
+  const { owner, finder, post } = await startPair();
+  await owner.http.post(`/posts/${post.id}/status`, { status: "resolved" });
+  await finder.send({ text: "Too late" });
+  await until(() =>
+    expect(finder.app.waiting()).toMatchObject([
+      { payload: { text: "Too late" }, refusal: { code: "post_resolved" } },
+    ]),
+  );
+});
