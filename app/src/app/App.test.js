@@ -23,16 +23,6 @@ jest.mock("expo-linking", () => ({
 }));
 jest.mock("react-native-maps", () => ({}));
 jest.mock("@react-native-community/datetimepicker", () => ({}));
-jest.mock("expo-notifications", () => ({
-  AndroidImportance: {},
-  setNotificationHandler() {},
-  setNotificationChannelAsync() {},
-  getLastNotificationResponse() {},
-  addNotificationResponseReceivedListener: () => ({ remove() {} }),
-  dismissAllNotificationsAsync: async () => {},
-  getPermissionsAsync: jest.fn(),
-  requestPermissionsAsync: jest.fn(),
-}));
 
 configure({ asyncUtilTimeout: 20_000 });
 

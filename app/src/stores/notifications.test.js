@@ -15,18 +15,6 @@ import {
 import { beginSession } from "./session";
 
 jest.mock("~/components/Toasts");
-jest.mock("expo-notifications", () => ({
-  AndroidImportance: { HIGH: 6 },
-  setNotificationHandler: jest.fn(),
-  setNotificationChannelAsync: jest.fn(),
-  getPermissionsAsync: jest.fn(),
-  requestPermissionsAsync: jest.fn(async () => ({ status: "granted" })),
-  scheduleNotificationAsync: jest.fn(async () => "id"),
-  dismissNotificationAsync: jest.fn(),
-  getLastNotificationResponse: jest.fn(),
-  clearLastNotificationResponse: jest.fn(),
-  addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
-}));
 
 const raised = () =>
   Notifications.scheduleNotificationAsync.mock.calls.map(

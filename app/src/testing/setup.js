@@ -26,6 +26,19 @@ for (const dialog of [
 jest.mock("expo-crypto", () => ({
   getRandomValues: require("node:crypto").getRandomValues,
 }));
+jest.mock("expo-notifications", () => ({
+  AndroidImportance: { HIGH: 6 },
+  setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(async () => ({ status: "granted" })),
+  dismissAllNotificationsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(async () => ({ status: "granted" })),
+  scheduleNotificationAsync: jest.fn(async () => "id"),
+  dismissNotificationAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
+}));
 jest.mock("expo-secure-store", () => {
   const items = new Map();
   return {

@@ -4,7 +4,6 @@ import { NavigationContainer } from "@react-navigation/native";
 import { createStackNavigator } from "@react-navigation/stack";
 import {
   act,
-  cleanup,
   fireEvent,
   render,
   screen,
@@ -19,11 +18,6 @@ import { createMember } from "~/testing/members";
 import { publishAs } from "~/testing/ownPosts";
 import Chat from ".";
 
-jest.mock("expo-notifications", () => ({
-  setNotificationHandler() {},
-  dismissNotificationAsync() {},
-  getPermissionsAsync: async () => ({ status: "granted" }),
-}));
 // Jest lays nothing out, so the list is given a screen and rows of a size.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   ...jest.requireActual(
@@ -33,9 +27,6 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 0 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 50 }),
 }));
-
-// Before the session closes, which would redraw the screen.
-afterEach(cleanup);
 
 const Stack = createStackNavigator();
 const PATIENT = { timeout: 20_000 };
