@@ -7,12 +7,15 @@ const CELL_BITS = 40;
 export const cellOf = ({ lat, lng }) => geohash.encode_int(lat, lng, CELL_BITS);
 export const geohashOf = ({ lat, lng }) => geohash.encode(lat, lng, 5);
 
+// PostgreSQL refuses to square a difference so small that the result rounds to zero.
+const flush = (value) => (Math.abs(value) < 1e-100 ? 0 : value);
+
 export function unitVector({ lat, lng }) {
   const fromAxis = Math.cos(toRadians(lat));
   return {
     x: fromAxis * Math.cos(toRadians(lng)),
-    y: fromAxis * Math.sin(toRadians(lng)),
-    z: Math.sin(toRadians(lat)),
+    y: flush(fromAxis * Math.sin(toRadians(lng))),
+    z: flush(Math.sin(toRadians(lat))),
   };
 }
 

@@ -189,6 +189,15 @@ test("of a pile at one spot the newest 200 come, newest first", async (t) => {
   }
 });
 
+test("a post a hair's breadth from zero degrees breaks no search", async (t) => {
+  const server = await startServer(t);
+  const member = await server.signIn();
+  const points = [0, 1e-200].map((degrees) => ({ lat: degrees, lng: degrees }));
+  await seedPosts(server.app, points);
+  for (const point of points)
+    assert.equal((await search(member, point)).body.posts.length, 2);
+});
+
 test("the radius is 10 km unless given, and is clamped to 1–100 km", async (t) => {
   const server = await startServer(t);
   await seedPosts(
