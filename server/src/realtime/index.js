@@ -3,25 +3,14 @@ import {
   setTimeout as sleep,
 } from "node:timers/promises";
 import { DAY, MAX_PAYLOAD_BYTES } from "@lost-pet-map/core";
-import { createAdapter } from "@socket.io/postgres-adapter";
 import { Server } from "socket.io";
-import { createPool } from "../database/postgres.js";
 import { Refusal, toRefusal } from "../plugins/errors.js";
 import { compileCheck } from "../plugins/validation.js";
+import { shareBetweenServers } from "./between-servers.js";
 import { createFloodGuard } from "./flood-guard.js";
 
 export const userRoom = (userId) => `user:${userId}`;
 export const sessionRoom = (sessionId) => `session:${sessionId}`;
-
-async function shareBetweenServers(app, io) {
-  const pool = createPool(app.settings.databaseUrl, app.log);
-  const errorHandler = (err) =>
-    app.log.warn({ err }, "a broadcast to other servers failed");
-  io.adapter(createAdapter(pool, { errorHandler }));
-  app.addHook("onClose", () => pool.end());
-  // Until the adapter listens it misses broadcasts and cannot be closed. It has no ready signal.
-  while (!io.of("/").adapter.client.client) await sleep(10);
-}
 
 function closeAtExpiry(app, socket) {
   const remainingMs = socket.data.expiresAt - app.clock();
@@ -129,13 +118,19 @@ export async function addRealtime(app) {
   });
 
   app.decorate("io", io);
+  app.decorate("socketEvents", events);
   /**
    * `handler(payload, socket)` gets a valid payload, and what it returns joins the
    * acknowledgement. With `confirmsSignIn` it is called in order of arrival, and
    * must check the sign-in itself.
    */
   app.decorate("onSocketEvent", (name, { schema, confirmsSignIn }, handler) => {
-    events.set(name, { check: compileCheck(schema), confirmsSignIn, handler });
+    events.set(name, {
+      schema,
+      check: compileCheck(schema),
+      confirmsSignIn,
+      handler,
+    });
   });
 
   // Answered so that the app can tell a live link from a dead one.

@@ -1,0 +1,107 @@
+import { setTimeout as sleep } from "node:timers/promises";
+import { SECOND } from "@lost-pet-map/core";
+import { createAdapter } from "@socket.io/postgres-adapter";
+import { newId } from "../database/index.js";
+import { createPool } from "../database/postgres.js";
+
+const PULSE = "pulse";
+const PULSE_MS = 2 * SECOND;
+const SILENT_PULSES_TO_DEATH = 6;
+
+/** A pool for the adapter, which notes in `gaps` each way in which it loses a broadcast. */
+function watchedPool(app, gaps) {
+  const pool = createPool(app.settings.databaseUrl, app.log);
+  const queries = new Set();
+  let listener;
+
+  // The adapter would keep each dead listener's place in the pool, until none was left.
+  function dropListener() {
+    listener?.removeAllListeners("end").release(true);
+    listener = null;
+    gaps.incoming = true;
+  }
+
+  return {
+    query(text, values) {
+      const query = pool.query(text, values);
+      queries.add(query);
+      query
+        .catch(() => {
+          gaps[text.startsWith("SELECT payload") ? "incoming" : "outgoing"] =
+            true;
+        })
+        .finally(() => queries.delete(query));
+      return query;
+    },
+    async connect() {
+      if (listener) dropListener();
+      const client = await pool.connect().catch((error) => {
+        if (!pool.ending) throw error;
+      });
+      if (pool.ending) {
+        client?.release();
+        // Any answer would have the adapter try again.
+        return new Promise(() => {});
+      }
+      listener = client.once("end", dropListener);
+      return client;
+    },
+    async end() {
+      await Promise.allSettled(queries);
+      await pool.end();
+    },
+  };
+}
+
+/**
+ * Shares broadcasts through PostgreSQL. Wherever one may have been lost, the sockets are
+ * made to reconnect: that checks their sign-ins again, and has each app fetch what it missed.
+ */
+export async function shareBetweenServers(app, io) {
+  const gaps = { incoming: false, outgoing: false };
+  const pool = watchedPool(app, gaps);
+  const errorHandler = (err) =>
+    app.log.warn({ err }, "a broadcast between servers failed");
+  io.adapter(createAdapter(pool, { errorHandler }));
+  app.addHook("onClose", () => pool.end());
+  // The adapter has no signal for this. Until then it misses broadcasts and cannot be closed.
+  const isListening = () => Boolean(io.of("/").adapter.client.client);
+  while (!isListening()) await sleep(10);
+
+  const id = newId();
+  const silentPulses = new Map();
+  io.on(PULSE, (peer) => {
+    if (peer.isLeaving) silentPulses.delete(peer.id);
+    else silentPulses.set(peer.id, 0);
+    gaps.incoming ||= peer.lostSome;
+  });
+
+  function sendPulse(isLeaving) {
+    io.serverSideEmit(PULSE, { id, isLeaving, lostSome: gaps.outgoing });
+    gaps.outgoing = false;
+  }
+
+  function closeGaps() {
+    for (const [peerId, count] of silentPulses) {
+      silentPulses.set(peerId, count + 1);
+      if (count < SILENT_PULSES_TO_DEATH) continue;
+      // It may have died between a commit and its broadcast.
+      silentPulses.delete(peerId);
+      gaps.incoming = true;
+    }
+    if (!gaps.incoming || !isListening()) return;
+    gaps.incoming = false;
+    app.log.warn("broadcasts may have been lost, so the apps will reconnect");
+    for (const socket of io.of("/").sockets.values()) socket.conn.close();
+  }
+
+  sendPulse(false);
+  const timer = setInterval(() => {
+    sendPulse(false);
+    closeGaps();
+  }, PULSE_MS);
+  app.addHook("preClose", async () => {
+    clearInterval(timer);
+    sendPulse(true);
+  });
+}
