@@ -15,6 +15,8 @@ import { conversationById, conversationsListed } from "./conversations";
 // The device keeps the last page of this many chats, and fetches this many unread ones unasked.
 const KEPT_CHATS = 50;
 const PREFETCHED_CHATS = 10;
+// More than a screen of messages that were read, above the unread ones.
+const CONTEXT = 30;
 
 /** `byId`: each conversation's latest messages in rising `seq`. `keptIds`: those on disk. */
 export const useHistories = create(() => ({ byId: {}, keptIds: [] }));
@@ -74,7 +76,7 @@ async function fetchLatest(id) {
   // Far enough back to show where the unread begin.
   const limit = Math.min(
     HISTORY_PAGE.max,
-    Math.max(HISTORY_PAGE.initial, lastSeq - readSeq + 1),
+    Math.max(HISTORY_PAGE.initial, lastSeq - readSeq + CONTEXT),
   );
   const { messages } = await fetchPage(id, { limit });
   const first = messages[0]?.seq ?? 0;
