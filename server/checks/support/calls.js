@@ -85,6 +85,7 @@ const INPUTS = {
   "EMIT channel:read": ({ channelId }) => ({ body: { channelId, seq: 1 } }),
   "EMIT channel:typing": ({ channelId }) => ({ body: { channelId } }),
   "EMIT area:watch": withBody(HERE),
+  "EMIT link:check": withBody({}),
   "EMIT post:watch": ({ post }) => ({ body: { ids: [post.id] } }),
 };
 
