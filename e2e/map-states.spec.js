@@ -11,18 +11,19 @@ import {
   summary,
 } from "./support/map.js";
 
-/** Holds each search back until the test lets it through with `await held[n]()`. */
+/** Holds each search back until the test lets it through with `await held[radiusKm]()`. */
 async function holdSearches(page) {
-  const held = [];
+  const held = {};
   await page.route(isSearch, (route) => {
-    held.push(async () => {
+    const { searchParams } = new URL(route.request().url());
+    held[searchParams.get("radiusKm")] = async () => {
       const finished = page.waitForEvent(
         "requestfinished",
         (request) => request === route.request(),
       );
       await route.continue();
       await finished;
-    });
+    };
   });
   return held;
 }
@@ -34,17 +35,16 @@ test("pins stay while loading, a slow old answer is dropped, and a restart draws
   await seed(server, [at(5), at(15, 180), at(40, 90)]);
   const page = await openApp(await server.signIn());
   await expect(summary(page)).toHaveText("1 pet within 10 km");
-  await page.waitForLoadState("networkidle");
 
   const held = await holdSearches(page);
   await slideTo(onMap(page), 20);
   await expect(summary(page)).toContainText("Searching…");
   await expect(pins(page)).toHaveCount(1);
   await slideTo(onMap(page), 50);
-  await expect.poll(() => held.length).toBe(2);
-  await held[1]();
+  await expect.poll(() => Boolean(held[20] && held[50])).toBe(true);
+  await held[50]();
   await expect(summary(page)).toHaveText("3 pets within 50 km");
-  await held[0]();
+  await held[20]();
   await page.getByTestId("filter-dog").click();
   await expect(summary(page)).toHaveText("3 pets within 50 kmDog");
 
