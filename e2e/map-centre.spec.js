@@ -18,7 +18,10 @@ test("with location blocked, a searched place or a dragged map is the centre, an
     RECIFE,
     { ...travel(RECIFE, 17, 270), category: "found" },
   ]);
-  const page = await openApp(await server.signIn(), { location: null });
+  const page = await openApp(await server.signIn(), {
+    location: null,
+    reducedMotion: "reduce",
+  });
   const help = page.getByTestId("location-help");
   await expect(help).toContainText("Location is blocked");
   await expect(page.getByTestId("empty-area")).toHaveCount(0);

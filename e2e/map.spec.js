@@ -79,6 +79,18 @@ test("acceptance 3: category filter", async ({ server, openApp }) => {
   await expect(page.getByText("A seeded post.")).toBeVisible();
 });
 
+test("on a small phone, a pin on the circle's edge is clear of the chips", async ({
+  server,
+  openApp,
+}) => {
+  await seed(server, [at(9.9, 0)]);
+  const page = await openApp(await server.signIn(), {
+    viewport: { width: 360, height: 640 },
+  });
+  await pins(page).click();
+  await expect(page.getByTestId("preview-card")).toContainText("9.9 km");
+});
+
 test("acceptance 11: empty area", async ({ server, openApp }) => {
   await seed(server, [{ ...at(20), species: "cat" }]);
   const page = await openApp(await server.signIn());

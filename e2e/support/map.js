@@ -3,7 +3,7 @@ import { jpeg } from "../../server/src/testing/posts.js";
 import { seedPosts } from "../../server/src/testing/seed.js";
 import { SAO_PAULO } from "./fixtures.js";
 
-const THUMB_WIDTH = 20;
+const THUMB_WIDTH = 16;
 // 1–10 km takes the first half of the track.
 const toShare = (km) => (km <= 10 ? (km - 1) / 18 : 0.5 + (km - 10) / 180);
 
@@ -39,6 +39,7 @@ export async function slideTo(screen, km, { hold } = {}) {
   if (!hold) await mouse.up();
 }
 
+/** The map glides on afterwards, unless the page has `reducedMotion: "reduce"`. */
 export async function dragMap(page, right, down) {
   const { x, y, width, height } = await page.getByTestId("map").boundingBox();
   const [fromX, fromY] = [x + width / 2 - right / 2, y + height / 4];

@@ -6,11 +6,10 @@ import { clampZoom } from "./camera";
  * is fed its own position back drifts for ever. `view` is where it is, or is about to be.
  */
 export default function useCamera(initial) {
-  const [{ request, view, dragged, untouched }, setState] = useState({
+  const [{ request, view, dragged }, setState] = useState({
     request: initial,
     view: initial,
     dragged: false,
-    untouched: true,
   });
   const [size, setSize] = useState(null);
 
@@ -44,7 +43,7 @@ export default function useCamera(initial) {
     request,
     view,
     dragged,
-    untouched,
+
     size,
     moveTo,
     onGestureEnd,

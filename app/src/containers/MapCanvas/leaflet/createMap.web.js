@@ -16,6 +16,7 @@ export function inView(map, { lat, lng }) {
 }
 
 export function createMap(element, { camera, still, onPress, onGestureEnd }) {
+  const calm = matchMedia("(prefers-reduced-motion: reduce)");
   const map = L.map(element, {
     center: camera,
     zoom: camera.zoom,
@@ -23,6 +24,7 @@ export function createMap(element, { camera, still, onPress, onGestureEnd }) {
     maxZoom: ZOOM.max,
     zoomSnap: 0,
     wheelPxPerZoomLevel: 40,
+    inertia: !calm.matches,
     zoomControl: false,
     keyboard: !still,
     // Leaflet drops any move that is asked for during this animation.
@@ -52,7 +54,6 @@ export function createMap(element, { camera, still, onPress, onGestureEnd }) {
   });
   resizes.observe(element);
 
-  const calm = matchMedia("(prefers-reduced-motion: reduce)");
   return {
     map,
     moveTo({ zoom, instant, ...point }) {

@@ -12,7 +12,7 @@ import { groundLabel } from "./label.web";
 // The coasts are right to about a kilometre. Closer in they fade, or a seafront would lie in the sea.
 const COAST_FADE = { from: 11.5, to: 14 };
 const LABELS_PAUSE_MS = 200;
-const NAME_POINTS = { letter: 7.5, line: 28 };
+const NAME_POINTS = { letter: 7.5, line: 28, drop: 16 };
 const MAJOR_NAMES = 3;
 
 let rings = null;
@@ -58,14 +58,31 @@ function drawSea(map, sea) {
     .bringToBack();
 }
 
-/** Draws the names in order, leaving out each that would touch an earlier one or the map's edge. */
+function distanceLabels(map) {
+  const container = map.getContainer();
+  const { x, y } = container.getBoundingClientRect();
+  return [
+    ...container.querySelectorAll(
+      ".pet-map-distance span, .pet-map-radius span",
+    ),
+  ]
+    .map((label) => label.getBoundingClientRect())
+    .map(({ left, top, right, bottom }) =>
+      L.bounds([left - x, top - y], [right - x, bottom - y]),
+    );
+}
+
+/** Draws the names in order, leaving out each that would touch another label or the map's edge. */
 function writeNames(map, names, places) {
   const view = L.bounds([0, 0], map.getSize());
-  const taken = [];
+  const taken = distanceLabels(map);
+  let count = 0;
   names.clearLayers();
   for (const place of places) {
     const position = inView(map, place);
-    const middle = map.latLngToContainerPoint(position);
+    const middle = map
+      .latLngToContainerPoint(position)
+      .add([0, NAME_POINTS.drop]);
     const half = [
       (place.name.length * NAME_POINTS.letter) / 2,
       NAME_POINTS.line / 2,
@@ -78,9 +95,7 @@ function writeNames(map, names, places) {
       groundLabel(
         position,
         place.name,
-        taken.length <= MAJOR_NAMES
-          ? "pet-map-name pet-map-major"
-          : "pet-map-name",
+        ++count <= MAJOR_NAMES ? "pet-map-name pet-map-major" : "pet-map-name",
       ),
     );
   }
