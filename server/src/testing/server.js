@@ -104,17 +104,17 @@ export const nextEvent = async (socket, name) =>
 
 /**
  * A real server on a free port, stopped when the test `t` ends. Its clock
- * stands still, unless it is `ticking`, and `advance(ms)` moves it.
+ * starts now or at `startAt`, stands still unless it is `ticking`, and `advance(ms)` moves it.
  */
 export async function startServer(
   t,
   env = {},
-  { ticking = false, ...options } = {},
+  { ticking = false, startAt, ...options } = {},
 ) {
   const storage = await createScratchStorage();
   const settings = readSettings({ AUTH_STAND_IN: "1", ...storage.env, ...env });
   const startedAt = Date.now();
-  let advancedMs = 0;
+  let advancedMs = startAt ? startAt - startedAt : 0;
   const printed = [];
   const output = { write: (text) => printed.push(text) };
 
