@@ -1,10 +1,9 @@
 import AxeBuilder from "@axe-core/playwright";
 import { test as base, expect } from "@playwright/test";
 import { startServer } from "../../server/src/testing/server.js";
+import { newPhone, SAO_PAULO } from "./phone.js";
 
-export { expect };
-
-export const SAO_PAULO = { lat: -23.5505, lng: -46.6333 };
+export { expect, SAO_PAULO };
 
 /** What Chromium itself logs when the network is cut. */
 export const NETWORK_DOWN = /net::ERR_|WebSocket connection to .* failed/;
@@ -33,36 +32,8 @@ export const test = base.extend({
     const contexts = [];
     const errors = [];
     await provide(
-      async (
-        member,
-        {
-          path = "",
-          location = SAO_PAULO,
-          expectedErrors = [],
-          ...device
-        } = {},
-      ) => {
-        const context = await browser.newContext({
-          baseURL: server.origin,
-          viewport: { width: 390, height: 844 },
-          locale: "en-US",
-          geolocation: location
-            ? { latitude: location.lat, longitude: location.lng }
-            : undefined,
-          permissions: location ? ["geolocation"] : [],
-          storageState: {
-            cookies: [],
-            origins: member
-              ? [
-                  {
-                    origin: server.origin,
-                    localStorage: [{ name: "token", value: member.token }],
-                  },
-                ]
-              : [],
-          },
-          ...device,
-        });
+      async (member, { path = "", expectedErrors = [], ...device } = {}) => {
+        const context = await newPhone(browser, server.origin, member, device);
         contexts.push(context);
         const page = await context.newPage();
         page.on("pageerror", (error) => errors.push(error.stack));
