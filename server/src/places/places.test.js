@@ -12,6 +12,11 @@ const RIO = { lat: -22.9068, lng: -43.1729 };
 const labelsOf = (query, from) =>
   searchPlaces(query, { from }).map((place) => place.label);
 
+test("a large city's name does not bring up places that go by it in another language", () => {
+  const names = searchPlaces("Rua Augusta 500, Porto").map(({ name }) => name);
+  assert.deepEqual([...new Set(names)], ["Porto"]);
+});
+
 test("a place is found however it is typed", () => {
   const spellings = {
     "São Paulo, Brazil": [

@@ -8,6 +8,7 @@ const MAX_WORDS = 24;
 const MAX_WORDS_IN_NAME = 8;
 const NEAR_KM = 100;
 const ASSUMED_POPULATION = 2000;
+const LARGE_CITY = 100_000;
 
 // Streets are often named after towns, so the word after one of these is no town.
 const STREET_WORDS = new Set(
@@ -78,6 +79,15 @@ function cityInAddress(parts) {
   return wholeMatches(parts[0]);
 }
 
+/** Where a large city bears the name itself, places that only go by it elsewhere are noise. */
+function withoutOutshoneAliases(matches) {
+  const isTaken = matches.some(
+    ({ place, exact }) =>
+      exact && !place.isAlias && place.population >= LARGE_CITY,
+  );
+  return isTaken ? matches.filter(({ place }) => !place.isAlias) : matches;
+}
+
 function score({ place, exact, qualified }, from) {
   const near = from && distanceKm(from, place) <= NEAR_KM;
   const earned = {
@@ -120,7 +130,7 @@ export function searchPlaces(query, { from, language = "en" } = {}) {
   const cityOnly = matches.length === 0;
   if (cityOnly) matches = cityInAddress(parts);
 
-  const ranked = matches
+  const ranked = withoutOutshoneAliases(matches)
     .map((match) => ({ place: match.place, score: score(match, from) }))
     .sort((a, b) => b.score - a.score);
   // Two results with one label could not be told apart.
