@@ -17,17 +17,17 @@ await buildWebApp();
 const server = await spawnServer({}, inRoot("server/src/demo/serve.js"));
 const browser = await chromium.launch({ executablePath: findChromium() });
 
-async function shoot(member, path, { colorScheme, prepare } = {}) {
+async function shoot(member, path, readyId, colorScheme) {
   const context = await newPhone(browser, server.origin, member, {
     viewport,
     colorScheme,
   });
   const page = await context.newPage();
-  await page.goto(`/app/${path}`, { waitUntil: "networkidle" });
-  await prepare?.(page);
+  await page.goto(`/app/${path}`);
+  await page.getByTestId(readyId).first().waitFor();
   // Long enough for photos to fade in and the camera to settle.
   await page.waitForTimeout(2000);
-  return page.screenshot();
+  return page.screenshot().finally(() => context.close());
 }
 
 const finder = await goOnline(await signIn(server.origin, "Sample finder"));
@@ -49,16 +49,10 @@ await finder.send(channelId, "Yes. She is calm, and I can stay with her.");
 await owner.send(channelId, "On my way, five minutes.");
 
 const shots = [
-  await shoot(finder, "", {
-    prepare: (page) =>
-      page
-        .locator('[data-testid^="pin-"][data-sprite^="lost-"]')
-        .last()
-        .dispatchEvent("click"),
-  }),
-  await shoot(finder, "list"),
-  await shoot(owner, `posts/${post.id}`),
-  await shoot(finder, `chats/${channelId}`, { colorScheme: "dark" }),
+  await shoot(finder, "", "merged-pin"),
+  await shoot(finder, "list", "post-row"),
+  await shoot(owner, `posts/${post.id}`, "progress-line"),
+  await shoot(finder, `chats/${channelId}`, "message", "dark"),
 ];
 await sharp(shots, {
   join: { across: shots.length, shim: GAP, background: "#0000" },
