@@ -94,7 +94,11 @@ export async function connectSocket({ origin, token }, onEvent) {
   });
   if (onEvent) socket.onAny(onEvent);
   await new Promise((resolve, reject) =>
-    socket.once("connect", resolve).once("connect_error", reject),
+    socket
+      .once("connect", resolve)
+      .once("connect_error", reject)
+      // All that is heard of a server that dies in mid-handshake.
+      .once("disconnect", (reason) => reject(new Error(reason))),
   );
   return socket;
 }
