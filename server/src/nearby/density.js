@@ -15,12 +15,25 @@ export const KINDS = CATEGORIES.flatMap((category) =>
   SPECIES.map((species) => ({ category, species })),
 );
 
-async function sampleCells(db, { category, species }) {
+const NO_SAMPLE = { cells: [], dates: [] };
+
+/** The position in `sorted[from..to)` of the first number that is not below `value`. */
+export function positionOf(sorted, value, from = 0, to = sorted.length) {
+  while (from < to) {
+    const middle = (from + to) >>> 1;
+    if (sorted[middle] < value) from = middle + 1;
+    else to = middle;
+  }
+  return from;
+}
+
+async function sampleKind(db, { category, species }) {
   const cells = [];
+  const dates = [];
   for (;;) {
     const rows = await db
       .selectFrom("posts")
-      .select("cell")
+      .select(["cell", "eventDate"])
       .where(ON_MAP)
       .where("category", "=", category)
       .where("species", "=", species)
@@ -29,8 +42,15 @@ async function sampleCells(db, { category, species }) {
       .orderBy("cell")
       .limit(BATCH)
       .execute();
-    cells.push(...rows.map((row) => row.cell));
-    if (rows.length < BATCH) return Float64Array.from(cells);
+    for (const { cell, eventDate } of rows) {
+      cells.push(cell);
+      if (eventDate) dates.push(Date.parse(eventDate));
+    }
+    if (rows.length < BATCH)
+      return {
+        cells: Float64Array.from(cells),
+        dates: Float64Array.from(dates).sort(),
+      };
     await nextTurn();
   }
 }
@@ -48,8 +68,8 @@ function merge(lists) {
 }
 
 /**
- * Returns `sampleOf(kinds)`: the sorted geohashes of a sample of those kinds of post.
- * It only guides where a search looks first, so a stale one costs time, never a post.
+ * Keeps a sample of the posts on the map. It only guides where a search looks first,
+ * so a stale one costs time, never a post.
  */
 export async function trackDensity(app) {
   let byKind = new Map();
@@ -62,8 +82,7 @@ export async function trackDensity(app) {
     const started = performance.now();
     try {
       const fresh = new Map();
-      for (const kind of KINDS)
-        fresh.set(kind, await sampleCells(app.db, kind));
+      for (const kind of KINDS) fresh.set(kind, await sampleKind(app.db, kind));
       [byKind, byFilter] = [fresh, new Map()];
     } catch (err) {
       app.log.warn({ err }, "the map's density sample was not renewed");
@@ -74,11 +93,30 @@ export async function trackDensity(app) {
   await resample();
   app.addHook("onClose", async () => sampling);
 
-  return function sampleOf(kinds) {
-    if (performance.now() > staleAt) sampling = resample();
-    const key = kinds.map((kind) => KINDS.indexOf(kind)).join();
-    if (!byFilter.has(key))
-      byFilter.set(key, merge(kinds.map((kind) => byKind.get(kind) ?? [])));
-    return byFilter.get(key);
+  const sampleOf = (kind) => byKind.get(kind) ?? NO_SAMPLE;
+
+  return {
+    /** The sorted geohashes of the sampled posts of these kinds. */
+    cellsOf(kinds) {
+      if (performance.now() > staleAt) sampling = resample();
+      const key = kinds.map((kind) => KINDS.indexOf(kind)).join();
+      if (!byFilter.has(key))
+        byFilter.set(key, merge(kinds.map((kind) => sampleOf(kind).cells)));
+      return byFilter.get(key);
+    },
+    /** How many of them are dated from `low` to `high`. */
+    countDated: (kinds, { low, high }) =>
+      kinds
+        .map((kind) => sampleOf(kind).dates)
+        .reduce(
+          (sum, dates) =>
+            sum +
+            Math.max(
+              0,
+              positionOf(dates, Date.parse(high) + 1) -
+                positionOf(dates, Date.parse(low)),
+            ),
+          0,
+        ),
   };
 }

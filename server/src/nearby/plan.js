@@ -1,5 +1,5 @@
 import { quartersOf, WORLD } from "./cells.js";
-import { POSTS_PER_SAMPLE } from "./density.js";
+import { positionOf, POSTS_PER_SAMPLE } from "./density.js";
 
 // A cover reaches a little past its circle, so that rounding loses no post on the edge.
 const MARGIN_KM = 1e-6;
@@ -7,16 +7,6 @@ const MARGIN_KM = 1e-6;
 const MAX_CUTS = 64;
 // Starting one more index scan costs about as much as reading this many posts.
 const POSTS_PER_SEEK = 12;
-
-/** The position in `sample[from..to)` of the first geohash that is not below `cell`. */
-function positionOf(sample, cell, from, to) {
-  while (from < to) {
-    const middle = (from + to) >>> 1;
-    if (sample[middle] < cell) from = middle + 1;
-    else to = middle;
-  }
-  return from;
-}
 
 /** The quarters of `cell`, each with the part `from..to` of the sample that lies in it. */
 function split(cell, centre, sample) {
@@ -61,7 +51,7 @@ function toRanges(cells, scansPerRange) {
 /**
  * The smallest circle within `area` that should hold `wanted` posts, and geohash
  * ranges that are sure to cover it. Cells are cut finer where the sample is dense,
- * so a city just outside the circle is not read.
+ * so a city just outside the circle is not read. They hold `sampled` of the sample.
  */
 export function planSearch(area, sample, wanted, scansPerRange) {
   let { radiusKm } = area;
@@ -83,5 +73,9 @@ export function planSearch(area, sample, wanted, scansPerRange) {
     cells = finer.filter((cell) => cell.nearKm <= radiusKm + MARGIN_KM);
     coarse = new Set(cells.filter(isTooCoarse));
   }
-  return { radiusKm, ranges: toRanges(cells, scansPerRange) };
+  return {
+    radiusKm,
+    ranges: toRanges(cells, scansPerRange),
+    sampled: cells.reduce((sum, { from, to }) => sum + to - from, 0),
+  };
 }

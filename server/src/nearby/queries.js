@@ -8,7 +8,6 @@ import { sql } from "kysely";
 import { isPostgres } from "../database/index.js";
 import { thumbnailUrl } from "../media/index.js";
 import { unitVector } from "./cells.js";
-import { openReader } from "./prepared.js";
 
 /** One more than is shown, to tell whether the cap cut anything. */
 export const PAGE = MAX_PINS + 1;
@@ -45,24 +44,46 @@ const PASSES_FILTERS = sql`
   (${"anyDate"} = 1 or "eventDate" between ${"since"} and ${"until"})
   and "ownerId" not in (select "blockedId" from blocks where "blockerId" = ${"viewerId"})`;
 
-const filterValues = ({ since, until, viewerId }) => ({
-  anyDate: since || until ? 0 : 1,
-  since: since ?? "0000-01-01",
-  until: until ?? "9999-12-31",
-  viewerId,
-});
+/** The `{low, high}` of the dates that a search keeps, or null if it keeps every post. */
+export const dateRange = ({ since, until }) =>
+  since || until
+    ? { low: since ?? "0000-01-01", high: until ?? "9999-12-31" }
+    : null;
 
-const MATCHES = sql`
+function filterValues(search) {
+  const dates = dateRange(search);
+  return {
+    anyDate: dates ? 0 : 1,
+    since: dates?.low ?? "",
+    until: dates?.high ?? "",
+    viewerId: search.viewerId,
+  };
+}
+
+/** The two ways to reach posts: by ranges of geohashes, or of dates. */
+export const BY_CELL = {
+  index: "posts_on_map",
+  column: "cell",
+  type: "bigint",
+};
+export const BY_DATE = {
+  index: "posts_by_date",
+  column: "eventDate",
+  type: "text",
+};
+
+const matches = (column) => sql`
   ${ON_MAP} and posts.category = scans.category and posts.species = scans.species
-  and cell between scans.low and scans.high
+  and ${sql.ref(column)} between scans.low and scans.high
   and ${CHORD} <= ${"chord"} and ${PASSES_FILTERS}`;
 
 // Each database has its own way to unpack a list and make one index scan for each entry.
 const POSTGRES = {
-  candidates: sql`
-    unnest(${"categories"}::text[], ${"species"}::text[], ${"lows"}::bigint[], ${"highs"}::bigint[])
+  candidates: ({ column, type }) => sql`
+    unnest(${"categories"}::text[], ${"species"}::text[],
+      ${"lows"}::${sql.raw(type)}[], ${"highs"}::${sql.raw(type)}[])
       as scans (category, species, low, high),
-    lateral (select ${PIN}, x, y, z from posts where ${MATCHES} offset 0) as posts`,
+    lateral (select ${PIN}, x, y, z from posts where ${matches(column)} offset 0) as posts`,
   pack: (scans) => ({
     categories: scans.map((scan) => scan[0]),
     species: scans.map((scan) => scan[1]),
@@ -71,10 +92,10 @@ const POSTGRES = {
   }),
 };
 const SQLITE = {
-  candidates: sql`
+  candidates: ({ column, index }) => sql`
     (select value ->> 0 as category, value ->> 1 as species, value ->> 2 as low, value ->> 3 as high
       from json_each(${"scans"}) limit -1 offset 0) as scans
-    cross join posts indexed by posts_on_map where ${MATCHES}`,
+    cross join posts indexed by ${sql.raw(index)} where ${matches(column)}`,
   pack: (scans) => ({ scans: JSON.stringify(scans) }),
 };
 
@@ -82,12 +103,12 @@ const SQLITE = {
  * Each query takes a search, its `scans` (`[category, species, low, high]`) and a
  * radius, and gives the pins that pass every filter, in no promised order.
  */
-export function prepareQueries(app) {
-  const { candidates, pack } = isPostgres(app.db) ? POSTGRES : SQLITE;
-  const prepare = openReader(app);
+export function prepareQueries(db, prepare, way) {
+  const dialect = isPostgres(db) ? POSTGRES : SQLITE;
+  const candidates = dialect.candidates(way);
   const pinsFrom = (run) => async (search, scans, radiusKm) => {
     const rows = await run({
-      ...pack(scans),
+      ...dialect.pack(scans),
       ...unitVector(search),
       ...filterValues(search),
       chord: chordOf(radiusKm),
@@ -98,14 +119,14 @@ export function prepareQueries(app) {
   return {
     nearestPage: pinsFrom(
       prepare(
-        "nearest-page",
+        `nearest-page-by-${way.column}`,
         sql`select ${PIN} from ${candidates} order by ${CHORD} limit ${sql.lit(PAGE)}`,
       ),
     ),
     /** Every spot within the radius, with no more of each pile than a page could show. */
     newestAtEachSpot: pinsFrom(
       prepare(
-        "newest-at-each-spot",
+        `newest-at-each-spot-by-${way.column}`,
         sql`select ${PIN} from (
           select ${PIN}, rank() over (partition by lat, lng order by "createdAt" desc) as place
           from ${candidates}

@@ -1,7 +1,14 @@
 import { allows, MAX_PINS, nearestFirst } from "@lost-pet-map/core";
 import { KINDS, trackDensity } from "./density.js";
 import { planSearch } from "./plan.js";
-import { PAGE, prepareQueries } from "./queries.js";
+import { openReader } from "./prepared.js";
+import {
+  BY_CELL,
+  BY_DATE,
+  dateRange,
+  PAGE,
+  prepareQueries,
+} from "./queries.js";
 
 // The database's distances and the haversine's agree to well within this.
 const ROUNDING_KM = 1e-9;
@@ -15,12 +22,15 @@ function toMillimetres(pin) {
 /**
  * Returns `findNearby(search)`, which gives `{posts, truncated}`. It searches a small
  * circle and widens it: a full page inside a circle is proven to be the nearest.
+ * Where the search's dates hold fewer posts than that circle, it reads those instead.
  */
 export async function createNearbySearch(app) {
-  const sampleOf = await trackDensity(app);
-  const queries = prepareQueries(app);
+  const density = await trackDensity(app);
+  const prepare = openReader(app);
+  const byCell = prepareQueries(app.db, prepare, BY_CELL);
+  const byDate = prepareQueries(app.db, prepare, BY_DATE);
 
-  async function searchWithin(search, kinds, { radiusKm, ranges }) {
+  async function searchWithin(search, kinds, { queries, radiusKm, ranges }) {
     const scans = kinds.flatMap(({ category, species }) =>
       ranges.map(({ low, high }) => [category, species, low, high]),
     );
@@ -43,9 +53,15 @@ export async function createNearbySearch(app) {
       ({ category, species }) =>
         allows(search.category, category) && allows(search.species, species),
     );
-    const sample = sampleOf(kinds);
-    for (let aim = PAGE; ;) {
-      const plan = planSearch(search, sample, aim, kinds.length);
+    const sample = density.cellsOf(kinds);
+    const dates = dateRange(search);
+    const dated = dates ? density.countDated(kinds, dates) : sample.length;
+    for (let aim = (PAGE * (sample.length + 1)) / (dated + 1); ;) {
+      const circle = planSearch(search, sample, aim, kinds.length);
+      const plan =
+        dated < circle.sampled
+          ? { queries: byDate, radiusKm: search.radiusKm, ranges: [dates] }
+          : { queries: byCell, ...circle };
       const posts = await searchWithin(search, kinds, plan);
       const truncated = posts.length > MAX_PINS;
       if (truncated || plan.radiusKm === search.radiusKm)
@@ -53,7 +69,7 @@ export async function createNearbySearch(app) {
           posts: posts.slice(0, MAX_PINS).map(toMillimetres),
           truncated,
         };
-      // Dates and blocks thin the posts out in ways that the sample does not know.
+      // Blocks thin the posts out in ways that the sample does not know.
       aim *= Math.min(16, (1.5 * PAGE) / posts.length);
     }
   };

@@ -171,6 +171,31 @@ test(
   },
 );
 
+test("a search over a few days equals brute force, also where they hold a pile", async (t) => {
+  const server = await startServer(t);
+  const rows = await seedPosts(
+    server.app,
+    Array.from({ length: 3000 }, (_, n) => ({
+      ...travel(SAO_PAULO, n % 10 === 0 ? 2 : n / 100, n % 10 === 0 ? 0 : n),
+      category: CATEGORIES[n % 7 ? 0 : 2],
+      eventDate: addDays("2024-01-01", n % 10),
+      createdAt: n,
+    })),
+  );
+  await server.restart();
+  const member = await server.signIn();
+  for (const dates of [
+    { until: "2024-01-01" },
+    { since: "2024-01-10" },
+    { since: "2024-01-11" },
+    { since: "2024-01-04", until: "2024-01-05" },
+    { since: "2024-01-05", until: "2024-01-04" },
+  ]) {
+    for (const radiusKm of [10, 100])
+      await assertExact(member, rows, { ...SAO_PAULO, radiusKm, ...dates });
+  }
+});
+
 test("of a pile at one spot the newest 200 come, newest first", async (t) => {
   const server = await startServer(t);
   const pile = await seedPosts(
