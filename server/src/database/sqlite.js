@@ -9,6 +9,7 @@ import {
 } from "kysely";
 
 const CACHE_KIB = 64 * 1024;
+const MAX_STATEMENTS = 300;
 
 export const sqliteFile = (dataDir) => path.join(dataDir, "database.sqlite");
 
@@ -59,8 +60,22 @@ function open(dataDir) {
   return database;
 }
 
+// Kysely prepares each query anew, which costs more than running a small one.
+function reusingStatements(database) {
+  const prepare = database.prepare.bind(database);
+  const statements = new Map();
+  database.prepare = (text) => {
+    if (!statements.has(text)) {
+      if (statements.size >= MAX_STATEMENTS) statements.clear();
+      statements.set(text, prepare(text));
+    }
+    return statements.get(text);
+  };
+  return database;
+}
+
 export function sqliteDialect(dataDir) {
-  const config = { database: async () => open(dataDir) };
+  const config = { database: async () => reusingStatements(open(dataDir)) };
   return Object.assign(new SqliteDialect(config), {
     createDriver: () => new WriteFirstDriver(config),
     createAdapter: () => new AtomicMigrationAdapter(),
