@@ -8,6 +8,7 @@ import { Refusal, toRefusal } from "../plugins/errors.js";
 import { compileCheck } from "../plugins/validation.js";
 import { shareBetweenServers } from "./between-servers.js";
 import { createFloodGuard } from "./flood-guard.js";
+import { joinWrites } from "./joined-writes.js";
 
 export const userRoom = (userId) => `user:${userId}`;
 export const sessionRoom = (sessionId) => `session:${sessionId}`;
@@ -22,13 +23,6 @@ function closeAtExpiry(app, socket) {
     app,
     socket,
   );
-}
-
-// Engine.IO spends a system call on each packet, even when several wait for one socket.
-function writeWaitingPacketsTogether(engine) {
-  const tcpOf = (client) => client.transport.socket?._socket;
-  engine.on("flush", (client) => tcpOf(client)?.cork());
-  engine.on("drain", (client) => tcpOf(client)?.uncork());
 }
 
 function addBroadcasts(app, io) {
@@ -59,7 +53,7 @@ export async function addRealtime(app) {
     cors: { origin: "*" },
   });
   if (app.settings.databaseUrl) await shareBetweenServers(app, io);
-  writeWaitingPacketsTogether(io.engine);
+  io.engine.on("connection", joinWrites);
   addBroadcasts(app, io);
   const events = new Map();
   const overFloodLimit = createFloodGuard(app.clock);
