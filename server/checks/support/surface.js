@@ -2,10 +2,10 @@ import { subscribe, unsubscribe } from "node:diagnostics_channel";
 import { startServer } from "../../src/testing/server.js";
 
 /**
- * Starts a server, and gives with it all that it registered: `schemas` maps each
+ * Gives the `server` from `start()`, and all that it registered: `schemas` maps each
  * "METHOD /route" and each "EMIT socket:event" to its schema.
  */
-export async function startWatchedServer(t, env) {
+export async function watchStart(start) {
   const schemas = new Map();
   function watch({ fastify }) {
     fastify.addHook("onRoute", ({ method, url, schema = {} }) => {
@@ -18,8 +18,11 @@ export async function startWatchedServer(t, env) {
     });
   }
   subscribe("fastify.initialization", watch);
-  const server = await startServer(t, env).finally(() =>
+  const server = await start().finally(() =>
     unsubscribe("fastify.initialization", watch),
   );
   return { server, schemas };
 }
+
+export const startWatchedServer = (t, env) =>
+  watchStart(() => startServer(t, env));
