@@ -25,16 +25,18 @@ async function readPermission(ask) {
   return permissionState(await Location.requestForegroundPermissionsAsync());
 }
 
-const readFix = () =>
+const readFix = (ask) =>
   Location.getCurrentPositionAsync({
     accuracy: Location.Accuracy.High,
     // Expo would let a browser answer with a position of any age.
     maximumAge: 0,
+    // Closing Android's "turn on location" is a return to the app, which would raise it again.
+    mayShowUserSettingsDialog: ask,
   });
 
-async function readPosition() {
+async function readPosition(ask) {
   const fix =
-    (await within(FIX_WAIT_MS, readFix())) ??
+    (await within(FIX_WAIT_MS, readFix(ask))) ??
     (await within(
       LAST_KNOWN_WAIT_MS,
       Location.getLastKnownPositionAsync({ maxAge: LAST_KNOWN_MAX_AGE_MS }),
@@ -46,7 +48,7 @@ async function locate(ask) {
   const permission = await readPermission(ask).catch(() => "blocked");
   return {
     permission,
-    position: permission === "granted" ? await readPosition() : null,
+    position: permission === "granted" ? await readPosition(ask) : null,
   };
 }
 

@@ -66,3 +66,12 @@ test("location services that are off give no position, and no error", async () =
     position: null,
   });
 });
+
+test("Android offers to turn location on only when the user asked for it", async () => {
+  await findPosition();
+  await findPosition({ ask: true });
+  expect(Location.getCurrentPositionAsync.mock.calls).toMatchObject([
+    [{ mayShowUserSettingsDialog: false }],
+    [{ mayShowUserSettingsDialog: true }],
+  ]);
+});
