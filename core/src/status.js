@@ -22,8 +22,9 @@ export const STATUS_FLOW = {
   },
 };
 
+// Only a Lost post is ever located, but its history outlives a change of category.
 export const statusWord = ({ category, status }) =>
-  STATUS_FLOW[category][status].word;
+  (STATUS_FLOW[category][status] ?? STATUS_FLOW.lost[status]).word;
 
 export const isOnMap = ({ status, visibility }) =>
   visibility === "visible" && status !== "resolved";

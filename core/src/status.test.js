@@ -59,3 +59,10 @@ test("a post reopens once, within 30 days of resolving", () => {
   assert.equal(reopenDeadline(again), null);
   assert.equal(moveProblem(again, reopen, 4 * DAY), "reopen_used");
 });
+
+test("a step from before a change of category keeps its word", () => {
+  assert.equal(
+    statusWord({ category: "adoption", status: "found" }),
+    "located",
+  );
+});

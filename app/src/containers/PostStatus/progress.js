@@ -1,4 +1,4 @@
-import { STATUS_FLOW } from "@lost-pet-map/core";
+import { STATUS_FLOW, statusWord } from "@lost-pet-map/core";
 
 /** Each status that a post has had, with its time, then those still ahead, without one. */
 export function progressOf({ category, status, history }) {
@@ -6,8 +6,7 @@ export function progressOf({ category, status, history }) {
   const statuses = Object.keys(flow);
   const past = history.map((step, index) => ({
     ...step,
-    // Only a Lost post is ever located, though it may have changed category since.
-    word: (flow[step.status] ?? STATUS_FLOW.lost[step.status]).word,
+    word: statusWord({ category, status: step.status }),
     isReopening: index > 0 && step.status === "open",
     isCurrent: index === history.length - 1,
   }));
