@@ -1,4 +1,8 @@
-export const TOKEN_KEY = "token";
+/** Kept in the secure store. */
+export const SECRET_KEYS = {
+  token: "token",
+  tokensToEnd: "tokens-to-end",
+};
 
 /** Kept for the device, whoever signs in. */
 export const DEVICE_KEYS = {
@@ -12,6 +16,7 @@ export const ACCOUNT_KEYS = {
   nearby: "nearby",
   outbox: "outbox/",
   drafts: "drafts/",
+  pickPurpose: "pick-purpose",
   blocks: "blocks",
   conversations: "conversations/",
   histories: "histories/",

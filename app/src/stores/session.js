@@ -4,6 +4,7 @@ import { create } from "zustand";
 import { shallow } from "zustand/shallow";
 import { api } from "~/network/api";
 import { currentToken, holdToken, tokenRefused } from "~/network/credentials";
+import { queueSignOut, sendSignOuts, unqueueSignOut } from "~/network/signOuts";
 import { catchUp, resync } from "~/network/socket";
 import { flushOutbox, useOutbox } from "~/outbox";
 import {
@@ -13,8 +14,8 @@ import {
   openAccount,
   openAccountId,
 } from "~/storage/account";
-import { ACCOUNT_KEYS } from "~/storage/keys";
-import { readToken, removeToken, writeToken } from "~/storage/token";
+import { ACCOUNT_KEYS, SECRET_KEYS } from "~/storage/keys";
+import { readSecret, removeSecret, writeSecret } from "~/storage/secrets";
 
 /** `phase` is "starting", "signedOut" or "signedIn". `expired` says why Welcome shows. */
 export const useSession = create(() => ({ phase: "starting", expired: false }));
@@ -51,8 +52,10 @@ export function setUser(fields) {
 
 async function keepToken(token) {
   holdToken(token);
-  await writeToken(token);
+  await writeSecret(SECRET_KEYS.token, token);
 }
+
+const removeToken = () => removeSecret(SECRET_KEYS.token);
 
 function goLive() {
   useSession.setState({ phase: "signedIn", expired: false });
@@ -69,7 +72,7 @@ function leave({ expired }) {
 /** Opens the stored session without waiting for the server, which may be out of reach. */
 export async function restoreSession() {
   try {
-    const token = await readToken();
+    const token = await readSecret(SECRET_KEYS.token);
     const { sub } = jwtDecode(token);
     holdToken(token);
     await openAccount(sub);
@@ -83,6 +86,8 @@ export async function restoreSession() {
 
 /** Takes the `{token, user}` of a sign-in. */
 export async function beginSession({ token, user }) {
+  // The sign-in stand-in gives the same token again until it has been ended.
+  await unqueueSignOut(token);
   await keepToken(token);
   await openAccount(user.id);
   await setUser(user);
@@ -95,11 +100,11 @@ export async function forgetSession(userId = openAccountId()) {
   await Promise.all([removeToken(), eraseAccount(userId)]);
 }
 
+/** Leaves at once. Without a signal, the token is ended at the next connection. */
 export async function signOut() {
-  // Read first: the server closes the socket, and so the session, before it answers.
-  const userId = openAccountId();
-  await api.post("/auth/sign-out", {}, { timeout: 5 * SECOND }).catch(() => {});
-  await forgetSession(userId);
+  await Promise.all([queueSignOut(currentToken()), forgetSession()]).finally(
+    sendSignOuts,
+  );
 }
 
 // The account whose deletion got no answer. If its token is then refused, it went through.
@@ -134,6 +139,7 @@ async function refreshSession() {
 
 // A failure changes nothing: the next reconnect asks again.
 resync.on(() => refreshSession().catch(() => {}));
+resync.on(sendSignOuts);
 
 tokenRefused.on(() => {
   if (perhapsDeletedId && perhapsDeletedId === openAccountId())
