@@ -1,5 +1,5 @@
 import { create } from "zustand";
-import { discardEntry, findEntry } from "~/outbox";
+import { discardEntry, enqueue, findEntry } from "~/outbox";
 import { discardPhoto } from "~/photos";
 import {
   accountRecords,
@@ -7,6 +7,7 @@ import {
   followAccount,
 } from "~/storage/account";
 import { ACCOUNT_KEYS } from "~/storage/keys";
+import { knownPosts } from "./posts/cache";
 
 /**
  * New posts and edits that the server does not have yet, newest first. A draft is
@@ -61,7 +62,27 @@ export async function forgetDraft(id) {
   await Promise.all(photos.map(discardPhoto));
 }
 
+/** The outbox lane of a new post. One each, so that a stuck photo holds back no other alert. */
+export const draftLane = (id) => `draft:${id}`;
+
+/** Whether a try that got no answer may have published the draft without its author's knowing. */
+function mayBePublishedUnseen(id) {
+  const entry = findEntry(id);
+  if (entry) return entry.payload.mayHaveArrived;
+  // A post that My Posts shows beside its draft may have chats by now, and has its own Delete.
+  return (
+    findDraft(id)?.mayHaveArrived &&
+    !knownPosts().some(({ clientId }) => clientId === id)
+  );
+}
+
 export async function discardDraft(id) {
+  if (mayBePublishedUnseen(id))
+    await enqueue({
+      kind: "post-retract",
+      lane: draftLane(id),
+      payload: { draftId: id },
+    });
   await discardEntry(id);
   await forgetDraft(id);
 }

@@ -7,8 +7,14 @@ import { defineWrite, discardEntry, enqueue, findEntry } from "~/outbox";
 import { uploadPhoto } from "~/photos";
 import { bindToAccount } from "~/storage/account";
 import { changesOf } from "./draftContent";
-import { findDraft, forgetDraft, isLocalPhoto, saveDraft } from "./drafts";
-import { postLane, rememberPost } from "./posts";
+import {
+  draftLane,
+  findDraft,
+  forgetDraft,
+  isLocalPhoto,
+  saveDraft,
+} from "./drafts";
+import { deletePost, postLane, rememberPost } from "./posts";
 import { revealPost } from "./search";
 
 /** How far the photos of each draft that is being sent have got, from 0 to 1, by its id. */
@@ -26,19 +32,19 @@ export function whenPublished(id, listener) {
 /** Hands a stored draft to the outbox. Its id is the clientId, so it publishes once. */
 export async function submitDraft(id) {
   const draft = findDraft(id);
-  const { postId, uploads = {}, maybeSent } = draft;
+  const { postId, uploads = {}, maybeSent, mayHaveArrived } = draft;
   const { photoUrls: photos, ...changes } = changesOf(draft);
   await saveDraft({ id, isSubmitted: true });
   await enqueue({
     clientId: id,
     kind: postId ? "post-edit" : "post-publish",
-    // A lane each, so that one alert's stuck photo does not hold back the next alert.
-    lane: postId ? postLane(postId) : `draft:${id}`,
+    lane: postId ? postLane(postId) : draftLane(id),
     payload: {
       postId,
       changes,
       photos,
       uploads,
+      mayHaveArrived,
       isRevised: Boolean(maybeSent),
     },
   });
@@ -53,6 +59,7 @@ export async function withdrawDraft(id, step) {
     step,
     isSubmitted: false,
     uploads: entry.payload.uploads,
+    mayHaveArrived: entry.payload.mayHaveArrived,
     maybeSent: Object.keys(changesOf(findDraft(id))),
   });
   await discardEntry(id);
@@ -127,7 +134,10 @@ defineWrite(
   draftWrite("form.postState", async (entry, keep) => {
     const post = await sendContent(entry, keep, async (content) => {
       const { clientId, payload } = entry;
+      await keep({ mayHaveArrived: true });
       const first = await api.post("/posts", { ...content, clientId });
+      // Stops here if the draft was taken back meanwhile.
+      await keep({});
       // If an earlier try arrived unanswered, that is the post that came back.
       return payload.isRevised ? patchPost(first.id, content) : first;
     });
@@ -145,3 +155,12 @@ defineWrite(
     ),
   ),
 );
+
+// In its draft's lane, so it waits for a try that is still out.
+defineWrite("post-retract", {
+  async send({ payload: { draftId } }) {
+    const { posts } = await api.get("/users/me/posts");
+    const post = posts.find(({ clientId }) => clientId === draftId);
+    if (post) await deletePost(post.id);
+  },
+});

@@ -10,7 +10,7 @@ import { createMember } from "~/testing/members";
 import { until } from "~/testing/until";
 import { valuesOf } from "./draftContent";
 import { discardDraft, findDraft, hasUnsentDrafts, saveDraft } from "./drafts";
-import { deletePost, withPendingChanges } from "./posts";
+import { deletePost, loadOwnPosts, withPendingChanges } from "./posts";
 import { submitDraft, withdrawDraft } from "./publishing";
 import { beginSession, restoreSession } from "./session";
 
@@ -59,6 +59,7 @@ async function beginEdit(photos) {
 
 beforeEach(async () => {
   answered = [];
+  api.get = real.get;
   breakLink(() => null);
   await beginSession((member = await createMember()));
 });
@@ -133,6 +134,56 @@ test("a draft discarded during its upload is not published, and leaves no photo"
   await submitDraft(await storeDraft({ color: "the next one" }));
   expect(await allSent()).toMatchObject([{ color: "the next one" }]);
   await until(() => expect(keptPhotosOf(member.user)).toEqual([]));
+});
+
+describe("a draft that reached the server unanswered", () => {
+  const outboxEmpty = () =>
+    until(() => expect(useOutbox.getState().entries).toEqual([]));
+  async function sendUnanswered() {
+    // Or else a reconnect would list the post.
+    api.get = () => Promise.reject(new ServerError({ code: "offline" }));
+    breakLink((url) => url === "/posts" && "after");
+    const id = await storeDraft();
+    await submitDraft(id);
+    await until(() => expect(callsTo("/posts")).not.toEqual([]));
+    return id;
+  }
+  async function postsLeft() {
+    api.get = real.get;
+    await allSent();
+    await outboxEmpty();
+    return ownPosts();
+  }
+
+  test("is taken down when discarded, also after a restart", async () => {
+    await discardDraft(await sendUnanswered());
+    await restart();
+    expect(await postsLeft()).toEqual([]);
+  });
+
+  test("is taken down when discarded after being opened for a change", async () => {
+    const id = await sendUnanswered();
+    await withdrawDraft(id, 0);
+    await discardDraft(id);
+    expect(await postsLeft()).toEqual([]);
+  });
+
+  test("is taken down when discarded while its answer is on the way", async () => {
+    const id = await storeDraft();
+    breakLink((url) => void (url === "/posts" && discardDraft(id)));
+    await submitDraft(id);
+    await until(() => expect(callsTo("/posts")).toHaveLength(1));
+    expect(await postsLeft()).toEqual([]);
+  });
+
+  test("stays up if its author has it in My Posts, and discards only the changes", async () => {
+    const id = await sendUnanswered();
+    await withdrawDraft(id, 0);
+    api.get = real.get;
+    await loadOwnPosts();
+    await discardDraft(id);
+    expect(await postsLeft()).toHaveLength(1);
+  });
 });
 
 test("an edit shows while it waits, and sends only what changed", async () => {

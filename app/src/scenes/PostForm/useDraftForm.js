@@ -4,7 +4,7 @@ import useSchemaForm from "~/hooks/useSchemaForm";
 import i18n from "~/i18n";
 import { openAccountId } from "~/storage/account";
 import { isWorthKeeping, valuesOf } from "~/stores/draftContent";
-import { findDraft, forgetDraft, saveDraft } from "~/stores/drafts";
+import { discardDraft, findDraft, saveDraft } from "~/stores/drafts";
 import { blankValues, formRules, formSchema } from "./steps";
 
 function openingDraft(id, post) {
@@ -25,8 +25,9 @@ function openingDraft(id, post) {
 /** As the form closes. Two taps and a change of mind leave no draft behind. */
 function settleDraft(id) {
   const draft = findDraft(id);
-  if (!draft || draft.isSubmitted) return;
-  if (!isWorthKeeping(draft)) forgetDraft(id);
+  // Behind the camera, it is Android that closes the form, to build it again afterwards.
+  if (!draft || draft.isSubmitted || draft.isPicking) return;
+  if (!isWorthKeeping(draft)) discardDraft(id);
   else showToast(i18n.t(draft.postId ? "form.editKept" : "form.draftKept"));
 }
 
