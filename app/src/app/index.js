@@ -7,6 +7,7 @@ import Navigation from "~/navigation";
 import { watchDevice } from "~/network/watchDevice";
 import Welcome from "~/scenes/Welcome";
 import { startCrashReports } from "~/sentry";
+import { openAccountId } from "~/storage/account";
 import { restoreSession, useSession, useUser } from "~/stores/session";
 import { FONT_FILES } from "~/theme";
 import CrashGuard from "./CrashGuard";
@@ -20,7 +21,8 @@ function Root() {
   const hasName = useUser(({ user }) => Boolean(user?.displayName));
 
   useEffect(() => {
-    restoreLanguage().finally(restoreSession);
+    // Android can rebuild the screens of an app that is still running, with its session open.
+    if (!openAccountId()) restoreLanguage().finally(restoreSession);
     return watchDevice();
   }, []);
 

@@ -10,7 +10,12 @@ import { pickPhotos } from "~/photos";
 const SOURCES = { gallery: "image-multiple", camera: "camera" };
 
 /** The gallery and the camera, and why either failed. `onPicked` gets at least one ref. */
-export default function PhotoSourceButtons({ limit, onPicked, onBusy }) {
+export default function PhotoSourceButtons({
+  limit,
+  purpose,
+  onPicked,
+  onBusy,
+}) {
   const { t } = useTranslation();
   const [{ busyWith, error }, setAttempt] = useState({});
 
@@ -20,6 +25,7 @@ export default function PhotoSourceButtons({ limit, onPicked, onBusy }) {
     try {
       const refs = await pickPhotos(source, {
         limit,
+        purpose,
         onSkipped: (reason) => showToast(describeError(reason)),
       });
       if (refs.length > 0) await onPicked(refs);

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Icon from "~/components/Icon";
-import useInterruptedForm from "~/hooks/useInterruptedForm";
+import useInterruptedPick from "~/hooks/useInterruptedPick";
 import { useUnreadTotal } from "~/stores/conversations";
 import { STRONG, useTheme } from "~/theme";
 import Header from "./Header";
@@ -23,7 +23,7 @@ export default function Tabs() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  useInterruptedForm();
+  useInterruptedPick();
   const unread = useUnreadTotal();
   const badge = unread > 0 && {
     tabBarBadge: unread > 99 ? "99+" : unread,

@@ -3,7 +3,12 @@ import * as ImagePicker from "expo-image-picker";
 import { randomId } from "~/lib/randomId";
 import { api } from "~/network/api";
 import { permissionState } from "~/permissions";
-import { followAccount, openAccountId } from "~/storage/account";
+import {
+  accountRecords,
+  followAccount,
+  openAccountId,
+} from "~/storage/account";
+import { ACCOUNT_KEYS } from "~/storage/keys";
 import { filePart, keepFile, removeFolder } from "./files";
 import PhotoError from "./PhotoError";
 import { resizeToJpeg } from "./resize";
@@ -19,6 +24,9 @@ followAccount({ erase: removeFolder });
 const failWith = (code) => (cause) => {
   throw cause instanceof PhotoError ? cause : new PhotoError(code, cause);
 };
+
+const forgetPurpose = () =>
+  accountRecords.remove(ACCOUNT_KEYS.pickPurpose).catch(() => {});
 
 async function launchCamera() {
   const state = permissionState(
@@ -66,13 +74,29 @@ async function keepAssets(result, folder, { limit = 1, onSkipped }) {
  * Gives up to `limit` resized JPEGs from the "camera" or the "gallery", as refs that stay good
  * until they are discarded or the account leaves the device; none if the user backs out.
  * Throws a PhotoError if no photo could be used, and tells `onSkipped` if only some could.
+ * `purpose` is stored while the picker is open, for `takeInterruptedPurpose`.
  */
-export async function pickPhotos(source, { limit = 1, onSkipped } = {}) {
+export async function pickPhotos(
+  source,
+  { limit = 1, onSkipped, purpose } = {},
+) {
   const folder = openAccountId();
-  const result = await (source === "camera"
-    ? launchCamera().catch(failWith("camera_unavailable"))
-    : launchGallery(limit).catch(failWith("unreadable_photo")));
+  // Not awaited: a browser opens its picker only straight from a tap.
+  if (purpose)
+    accountRecords.write(ACCOUNT_KEYS.pickPurpose, purpose).catch(() => {});
+  const result = await (
+    source === "camera"
+      ? launchCamera().catch(failWith("camera_unavailable"))
+      : launchGallery(limit).catch(failWith("unreadable_photo"))
+  ).finally(forgetPurpose);
   return keepAssets(result, folder, { limit, onSkipped });
+}
+
+/** The `purpose` of a pick that the app did not live to finish, if it had one. It is given once. */
+export async function takeInterruptedPurpose() {
+  const purpose = await accountRecords.read(ACCOUNT_KEYS.pickPurpose);
+  if (purpose) await forgetPurpose();
+  return purpose;
 }
 
 /** What was picked while Android had killed the app to make room for the camera. */

@@ -106,6 +106,7 @@ export default function Composer({ chat }) {
       {isPicking && (
         <PhotoSourceSheet
           limit={PHOTO.maxPerPost}
+          purpose={{ chat }}
           onPicked={(refs) => queue(refs.map((photoRef) => ({ photoRef })))}
           onDismiss={() => setPicking(false)}
         />

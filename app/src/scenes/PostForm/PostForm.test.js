@@ -14,7 +14,7 @@ import {
 } from "@testing-library/react-native";
 import { Linking, Platform } from "react-native";
 import Providers from "~/app/Providers";
-import useInterruptedForm from "~/hooks/useInterruptedForm";
+import useInterruptedPick from "~/hooks/useInterruptedPick";
 import { api } from "~/network/api";
 import { closeAccount } from "~/storage/account";
 import { findDraft, hasUnsentDrafts } from "~/stores/drafts";
@@ -32,7 +32,7 @@ const PATIENT = { timeout: 20_000 };
 const Nothing = () => null;
 
 function Home() {
-  useInterruptedForm();
+  useInterruptedPick();
   return null;
 }
 
@@ -81,6 +81,17 @@ test("killed behind the camera, the form comes back with the photo (expo#43913)"
   expect(await screen.findByTestId("form-photo", {}, PATIENT)).toBeTruthy();
   await act(async () => navigation.goBack());
   expect(screen.getByTestId("form-category-found")).toBeChecked();
+});
+
+test("the form also comes back when Android rebuilds only the screens", async () => {
+  await reachPhotos();
+  picker.launchCameraAsync.mockReturnValueOnce(new Promise(() => {}));
+  await press("photo-camera");
+  screen.unmount();
+
+  picker.getPendingResultAsync.mockReturnValueOnce(picked(1));
+  launch();
+  expect(await screen.findByTestId("form-photo", {}, PATIENT)).toBeTruthy();
 });
 
 test("a blocked camera leads to the system's settings", async () => {

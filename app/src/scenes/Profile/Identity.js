@@ -60,6 +60,7 @@ export default function Identity({ user }) {
       )}
       {sheet === "photo" && (
         <PhotoSourceSheet
+          purpose={{ avatar: true }}
           onPicked={([ref]) => changeAvatar(ref).catch(showFailure)}
           onDismiss={close}
         >
