@@ -1,4 +1,7 @@
-const { withEntitlementsPlist } = require("expo/config-plugins");
+const {
+  withEntitlementsPlist,
+  withGradleProperties,
+} = require("expo/config-plugins");
 
 const ID = "org.lostpetmap.app";
 const BRAND = "#1864ab";
@@ -29,6 +32,17 @@ const withoutRemotePush = (config) =>
   withEntitlementsPlist(config, (entitlements) => {
     delete entitlements.modResults["aps-environment"];
     return entitlements;
+  });
+
+// Android's store holds 6 MB by default. Full of cached chats, it would refuse a new draft.
+const withRoomyStore = (config) =>
+  withGradleProperties(config, (gradle) => {
+    const key = "AsyncStorage_db_size_in_MB";
+    gradle.modResults = [
+      ...gradle.modResults.filter((line) => line.key !== key),
+      { type: "property", key, value: "100" },
+    ];
+    return gradle;
   });
 
 module.exports = {
@@ -66,6 +80,7 @@ module.exports = {
   plugins: [
     // First in the list, so that it runs last.
     withoutRemotePush,
+    withRoomyStore,
     ["expo-localization", { supportedLocales: Object.keys(PERMISSION_TEXTS) }],
     [
       "expo-secure-store",

@@ -92,6 +92,16 @@ test("with no keys set", async (t) => {
   );
 
   await t.test(
+    "Android's store has room for drafts beside the caches",
+    async () => {
+      assert.match(
+        await read("android/gradle.properties"),
+        /^AsyncStorage_db_size_in_MB=100$/m,
+      );
+    },
+  );
+
+  await t.test(
     "the icons that Android tints are shapes on a clear ground",
     async () => {
       assert.match(manifest, /@drawable\/notification_icon/);
