@@ -27,7 +27,7 @@ test.each([
   ["pt-BR", "há 3 h"],
   ["pt-PT", "há 3 h"],
   ["fr-FR", "3 h ago"],
-])("a %s device starts and reads an age as %s", (tag, age) => {
+])("a %s device starts and reads an age as %s (moment#4808)", (tag, age) => {
   jest.isolateModules(() => {
     jest.doMock("expo-localization", () => ({
       getLocales: () => [{ languageCode: tag.slice(0, 2) }],

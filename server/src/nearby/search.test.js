@@ -214,6 +214,38 @@ test("of a pile at one spot the newest 200 come, newest first", async (t) => {
   }
 });
 
+test("a search reaches across 180°, the equator, Greenwich and the poles (node-geohash#25)", async (t) => {
+  const server = await startServer(t);
+  const member = await server.signIn();
+  for (const [centre, across] of [
+    [
+      { lat: -17, lng: 179.99 },
+      { lat: -17, lng: -179.99 },
+    ],
+    [
+      { lat: 0.01, lng: 30 },
+      { lat: -0.01, lng: 30 },
+    ],
+    [
+      { lat: 51.48, lng: -0.01 },
+      { lat: 51.48, lng: 0.01 },
+    ],
+    [
+      { lat: 89.99, lng: 10 },
+      { lat: 89.99, lng: -170 },
+    ],
+    [
+      { lat: -89.99, lng: -90 },
+      { lat: -89.99, lng: 90 },
+    ],
+  ]) {
+    const ownerId = await seedMember(server.app);
+    const rows = await seedPosts(server.app, [{ ...across, ownerId }]);
+    const { body } = await search(member, { ...centre, radiusKm: 3 });
+    assert.deepEqual(idsOf(body.posts), idsOf(rows));
+  }
+});
+
 test("a post a hair's breadth from zero degrees breaks no search", async (t) => {
   const server = await startServer(t);
   const member = await server.signIn();
