@@ -1,6 +1,7 @@
+import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import MapView, { Circle, Marker, PROVIDER_GOOGLE } from "react-native-maps";
 import { Text } from "react-native-paper";
 import Icon from "~/components/Icon";
@@ -9,8 +10,13 @@ import IMAGES from "../../../assets/markers";
 import { ZOOM, zoomOfSpan } from "./camera";
 import { googleStyle, MAPS_KEY } from "./googleMaps";
 import { DIGIT_WIDTH, SPRITES } from "./sprites";
+import useStackOrder from "./useStackOrder";
 
 const MOVE_MS = 350;
+// react-native-maps 1.27 on Android loses track of markers, which then stay on the map for good:
+// of one whose place a new marker takes (`safeAddFeature` overwrites it), and of all of them
+// while their screen is covered. Children are mounted in the order of their zIndex.
+const LOSES_MARKERS = Platform.OS === "android";
 
 const toCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
 const toPoint = ({ latitude, longitude }) => ({
@@ -37,11 +43,10 @@ function layersOf({ sprite, count = "" }) {
   return [{ sprite, anchor }, ...digits];
 }
 
-const drawMarker = (marker, order) =>
+const drawMarker = (marker, key, order) =>
   layersOf(marker).map(({ sprite, anchor }, at) => (
     <Marker
-      // Android keeps a marker's old picture, so a new look is a new marker.
-      key={[marker.id, marker.sprite, marker.count, at].join()}
+      key={[key, at, LOSES_MARKERS && order].join()}
       testID={at === 0 ? marker.testID : undefined}
       accessibilityLabel={at === 0 ? marker.label : undefined}
       coordinate={toCoordinate(marker)}
@@ -61,16 +66,24 @@ function GoogleSurface({ camera, markers, circle, still, onPress }) {
   const theme = useTheme();
   const map = useRef(null);
   const [ready, setReady] = useState(false);
-  const [initialCamera] = useState(() => toCamera(camera.request));
+  const [opening] = useState(camera);
   const mapStyle = useMemo(() => googleStyle(theme), [theme]);
   const { request } = camera;
   const { primary } = theme.colors;
+  // Android keeps a marker's old picture, so a new look is a new marker. The circle goes under all.
+  const keys = markers.map(({ id, sprite, count }) =>
+    [id, sprite, count, Boolean(circle)].join(),
+  );
+  const order = useStackOrder(keys);
 
   useEffect(() => {
     if (!ready) return;
-    if (request.instant) map.current.setCamera(toCamera(request));
+    // The user may have moved an earlier map since that request.
+    if (request === opening.request)
+      map.current.setCamera(toCamera(opening.view));
+    else if (request.instant) map.current.setCamera(toCamera(request));
     else map.current.animateCamera(toCamera(request), { duration: MOVE_MS });
-  }, [request, ready]);
+  }, [request, ready, opening]);
 
   function handleRest(region, { isGesture }) {
     if (!isGesture) return;
@@ -94,7 +107,7 @@ function GoogleSurface({ camera, markers, circle, still, onPress }) {
       testID="google-map"
       provider={PROVIDER_GOOGLE}
       style={[StyleSheet.absoluteFill, still && styles.still]}
-      initialCamera={initialCamera}
+      initialCamera={toCamera(opening.view)}
       customMapStyle={mapStyle}
       minZoomLevel={ZOOM.min}
       maxZoomLevel={ZOOM.max}
@@ -127,13 +140,16 @@ function GoogleSurface({ camera, markers, circle, still, onPress }) {
           />
         </>
       )}
-      {markers.flatMap(drawMarker)}
+      {markers.flatMap((marker, at) =>
+        drawMarker(marker, keys[at], order.get(keys[at])),
+      )}
     </MapView>
   );
 }
 
 export default function Surface(props) {
   const { t } = useTranslation();
+  const isFocused = useIsFocused();
   // Without a key, Android's map crashes as it is made, and iOS is built with no Google map at all.
   if (!MAPS_KEY)
     return (
@@ -144,6 +160,7 @@ export default function Surface(props) {
         </Text>
       </View>
     );
+  if (LOSES_MARKERS && !isFocused) return null;
   return <GoogleSurface {...props} />;
 }
 

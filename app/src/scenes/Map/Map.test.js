@@ -140,7 +140,13 @@ test("a tap places the picker's pin, and a late GPS fix does not move it (react-
   const onChange = jest.fn();
   const picker = (value) => (
     <Providers>
-      <PointPicker value={value} onChange={onChange} />
+      <NavigationContainer>
+        <Tab.Navigator>
+          <Tab.Screen name="Place">
+            {() => <PointPicker value={value} onChange={onChange} />}
+          </Tab.Screen>
+        </Tab.Navigator>
+      </NavigationContainer>
     </Providers>
   );
   render(picker(null));

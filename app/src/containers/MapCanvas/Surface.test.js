@@ -1,0 +1,88 @@
+import { fireEvent, render, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
+import { PaperProvider } from "react-native-paper";
+import "~/i18n";
+import { cameraMoves } from "~/testing/googleMap";
+import { THEMES } from "~/theme";
+import MapCanvas, { useCamera } from ".";
+
+jest.mock("react-native-maps", () => require("~/testing/googleMap"));
+jest.mock("./googleMaps", () => ({ MAPS_KEY: "a key", googleStyle: () => [] }));
+let mockIsFocused = true;
+jest.mock("@react-navigation/native", () => ({
+  useIsFocused: () => mockIsFocused,
+}));
+
+const isAndroid = Platform.OS === "android";
+
+function Pins({ ids }) {
+  const camera = useCamera({ lat: 0, lng: 0, zoom: 10 });
+  const markers = [...ids].map((id) => ({
+    id,
+    testID: id,
+    lat: 0,
+    lng: 0,
+    sprite: "lost-dog",
+  }));
+  return (
+    <PaperProvider theme={THEMES.light}>
+      <MapCanvas testID="map" camera={camera} markers={markers} />
+    </PaperProvider>
+  );
+}
+
+function open(ids) {
+  mockIsFocused = true;
+  render(<Pins ids={ids} />);
+  fireEvent(screen.getByTestId("map"), "layout", {
+    nativeEvent: { layout: { width: 360, height: 430 } },
+  });
+}
+
+const mounted = () =>
+  screen
+    .UNSAFE_getAllByType("Marker")
+    .sort((a, b) => a.props.zIndex - b.props.zIndex);
+
+test("pins keep their order, and Android only ever adds one at the end (react-native-maps#5778)", () => {
+  open("ace");
+  for (const ids of ["abcde", "be", "eb", "abe", "abef", "a"]) {
+    const before = mounted();
+    screen.rerender(<Pins ids={ids} />);
+    const after = mounted();
+    expect(after.map(({ props }) => props.testID).join("")).toBe(ids);
+    if (!isAndroid) continue;
+    const kept = before.filter((marker) => after.includes(marker));
+    expect(kept.every((marker, at) => marker === after[at])).toBe(true);
+  }
+});
+
+test("a filter that only takes pins away leaves the others alone", () => {
+  open("abc");
+  const [, , last] = mounted();
+  screen.rerender(<Pins ids="ac" />);
+  expect(mounted()[1] === last).toBe(true);
+});
+
+test("Android drops a covered map, and comes back to where the user left it", () => {
+  open("a");
+  const region = {
+    latitude: 5,
+    longitude: 6,
+    latitudeDelta: 1,
+    longitudeDelta: 1,
+  };
+  fireEvent(screen.getByTestId("google-map"), "regionChangeComplete", region, {
+    isGesture: true,
+  });
+  cameraMoves.mockClear();
+  mockIsFocused = false;
+  screen.rerender(<Pins ids="a" />);
+  expect(screen.queryAllByTestId("google-map")).toHaveLength(isAndroid ? 0 : 1);
+
+  mockIsFocused = true;
+  screen.rerender(<Pins ids="a" />);
+  expect(cameraMoves.mock.calls.map(([{ center }]) => center)).toEqual(
+    isAndroid ? [{ latitude: 5, longitude: 6 }] : [],
+  );
+});
