@@ -1,5 +1,7 @@
-import { AccessibilityInfo, View } from "react-native";
+import { useEffect, useState } from "react";
+import { AccessibilityInfo, Keyboard, Platform, View } from "react-native";
 import { Text } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Toast, ToastProvider } from "react-native-toast-notifications";
 import { describeError } from "~/i18n/format";
 import { RADIUS, themedStyles } from "~/theme";
@@ -23,11 +25,28 @@ function ToastBody({ text }) {
   );
 }
 
+/** How much of the screen's foot Android covers. On iOS the toast library keeps clear by itself. */
+function useCoveredFoot() {
+  const insets = useSafeAreaInsets();
+  const [keyboardHeight, setKeyboardHeight] = useState(0);
+  useEffect(() => {
+    const listeners = [
+      Keyboard.addListener("keyboardDidShow", ({ endCoordinates }) =>
+        setKeyboardHeight(endCoordinates.height),
+      ),
+      Keyboard.addListener("keyboardDidHide", () => setKeyboardHeight(0)),
+    ];
+    return () => listeners.forEach((listener) => listener.remove());
+  }, []);
+  return Platform.OS === "android" ? insets.bottom + keyboardHeight : 0;
+}
+
 export default function Toasts({ children }) {
+  const covered = useCoveredFoot();
   return (
     <ToastProvider
       placement="bottom"
-      offset={84}
+      offset={84 + covered}
       duration={4000}
       renderToast={({ message }) => <ToastBody text={message} />}
     >
