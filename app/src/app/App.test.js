@@ -11,11 +11,6 @@ import { beginSession } from "~/stores/session";
 import { createMember } from "~/testing/members";
 import App from ".";
 
-jest.mock("expo-font", () => ({
-  ...jest.requireActual("expo-font"),
-  useFonts: () => [true],
-  isLoaded: () => true,
-}));
 jest.mock("expo-linking", () => ({
   createURL: () => "lostpetmap://",
   getLinkingURL: () => "lostpetmap://profile",

@@ -26,6 +26,11 @@ for (const dialog of [
 jest.mock("expo-crypto", () => ({
   getRandomValues: require("node:crypto").getRandomValues,
 }));
+jest.mock("expo-font", () => ({
+  ...jest.requireActual("expo-font"),
+  useFonts: () => [true],
+  isLoaded: () => true,
+}));
 jest.mock("expo-notifications", () => ({
   AndroidImportance: { HIGH: 6 },
   setNotificationHandler: jest.fn(),
