@@ -4,7 +4,7 @@ import { DAY, distanceKm, travel } from "@lost-pet-map/core";
 import { changePost, goOnline } from "../testing/chat.js";
 import { publishPost } from "../testing/posts.js";
 import { startServer } from "../testing/server.js";
-import { NEIGHBOUR_PAGE } from "./neighbours.js";
+import { HOMES_READ_PER_PAGE, NEIGHBOUR_PAGE } from "./neighbours.js";
 
 const SPOT = { lat: -23.5505, lng: -46.6333 };
 
@@ -144,6 +144,30 @@ test("paging misses nobody: at one address, across 180° and at a pole", async (
       expected.map(({ id }) => id).sort(),
     );
   }
+});
+
+test("a neighbour is found behind pages of homes that are out of reach", async (t) => {
+  const server = await startServer(t);
+  const rows = Array.from({ length: HOMES_READ_PER_PAGE + 2 }, (_, n) => ({
+    id: `home-${10_000 + n}`,
+    homeLat: SPOT.lat,
+    homeLng: SPOT.lng + (n < HOMES_READ_PER_PAGE - 1 ? 0.5 : 0),
+    defaultRadiusKm: 10,
+    notifyNearby: 1,
+    createdAt: 0,
+  }));
+  const { db } = server.app;
+  await db.insertInto("users").values(rows).execute();
+
+  await publishAndAlert(server, await server.signIn("Author"));
+  assert.deepEqual(
+    await db
+      .selectFrom("nearbyAlerts")
+      .select("userId")
+      .orderBy("userId")
+      .execute(),
+    rows.slice(-3).map(({ id }) => ({ userId: id })),
+  );
 });
 
 test("a member's alerts are in their export, and go with their account", async (t) => {

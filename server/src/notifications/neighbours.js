@@ -7,11 +7,16 @@ import {
 } from "@lost-pet-map/core";
 import { sql } from "kysely";
 
-export const NEIGHBOUR_PAGE = 100;
+// A page holds the event loop for a few milliseconds, whether its homes are in reach or not.
+export const NEIGHBOUR_PAGE = 400;
+export const HOMES_READ_PER_PAGE = 4000;
 
 // A little generous, since the exact distance has the last word.
 const DEGREES_PER_KM = toDegrees(1.001 / EARTH_RADIUS_KM);
 const REACH_DEGREES = RADIUS_KM.max * DEGREES_PER_KM;
+
+const ownReach = (degreesPerKm) =>
+  sql`"defaultRadiusKm" * cast(${degreesPerKm} as double precision)`;
 
 /**
  * One page of the users who want alerts for this point. It walks each degree of
@@ -21,25 +26,33 @@ const REACH_DEGREES = RADIUS_KM.max * DEGREES_PER_KM;
 export async function findNeighbours(db, point, after) {
   const { lat, lng } = point;
   const poleward = Math.min(90, Math.abs(lat) + REACH_DEGREES);
-  const lngReach = REACH_DEGREES / Math.cos(toRadians(poleward));
+  const lngPerKm = DEGREES_PER_KM / Math.cos(toRadians(poleward));
   const [band, afterId] = after ?? [Math.round(lat - REACH_DEGREES), ""];
 
-  const homes = await db
+  const inBand = db
     .selectFrom("users")
     .select(["id", "homeLat as lat", "homeLng as lng", "defaultRadiusKm"])
     .where("notifyNearby", "=", sql.lit(1))
     .where(sql`round("homeLat")`, "=", band)
     .where("id", ">", afterId)
-    .where(
-      sql`abs("homeLat" - ${lat}) <= "defaultRadiusKm" * ${sql.lit(DEGREES_PER_KM)}`,
-    )
+    .orderBy("id");
+  const edge = await inBand
+    .limit(1)
+    .offset(HOMES_READ_PER_PAGE - 1)
+    .executeTakeFirst();
+  const homes = await inBand
+    .$if(edge !== undefined, (query) => query.where("id", "<=", edge.id))
+    .where(sql`abs("homeLat" - ${lat})`, "<=", ownReach(DEGREES_PER_KM))
     // The difference in longitude, the short way round.
-    .where(sql`180 - abs(180 - abs("homeLng" - ${lng})) <= ${lngReach}`)
-    .orderBy("id")
+    .where(
+      sql`180 - abs(180 - abs("homeLng" - ${lng}))`,
+      "<=",
+      ownReach(lngPerKm),
+    )
     .limit(NEIGHBOUR_PAGE)
     .execute();
 
-  const last = homes[NEIGHBOUR_PAGE - 1];
+  const last = homes[NEIGHBOUR_PAGE - 1] ?? edge;
   const nextBand = band < Math.round(lat + REACH_DEGREES) && [band + 1, ""];
   return {
     userIds: homes
