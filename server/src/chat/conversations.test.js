@@ -218,3 +218,13 @@ test("history of 10,000 messages pages both ways along its key", async (t) => {
     assert.doesNotMatch(plan, /Sort|TEMP B-TREE/);
   }
 });
+
+test("an export holds each message of a long chat once, in order", async (t) => {
+  const { server, finder, channelId } = await startChat(t);
+  await seedMessages(server.app.db, channelId, finder.id, 2002);
+  const [{ messages }] = await exportChats(server.app.db, finder.id);
+  assert.deepEqual(
+    messages.map(({ seq }) => seq),
+    range(1, 2002),
+  );
+});

@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import {
   newMessageSchema,
   QUOTAS,
@@ -5,7 +6,6 @@ import {
 } from "@lost-pet-map/core";
 import { sql } from "kysely";
 import { groupCommits } from "../database/group-commit.js";
-import { newId } from "../database/index.js";
 import { asTable, lockRows } from "../database/sets.js";
 import { claimPhotos } from "../media/index.js";
 import { invalidInput, Refusal } from "../plugins/errors.js";
@@ -152,7 +152,8 @@ async function writeMessages(trx, sends, clock) {
 
     const seq = (lastSeqs.get(channelId) ?? standing.lastSeq) + 1;
     const row = {
-      id: newId(),
+      // Unlike newId, it draws randomness in bulk.
+      id: randomUUID(),
       channelId,
       seq,
       senderId: userId,
