@@ -1,3 +1,7 @@
+// These reach no code that differs between the platforms, so they run once.
+const SAME_ON_BOTH =
+  "<rootDir>/src/(stores/(?!notifications)|outbox/|network/|theme/|.*/leaflet/)";
+
 const project = (platform) => {
   const { watchPlugins, ...preset } = require(
     `jest-expo/${platform}/jest-preset`,
@@ -5,9 +9,7 @@ const project = (platform) => {
   return {
     ...preset,
     setupFilesAfterEnv: ["<rootDir>/src/testing/setup.js"],
-    // A seeded run is long, and reaches no code that differs between the platforms.
-    testPathIgnorePatterns:
-      platform === "ios" ? [] : ["\\.seeded\\.test\\.js$"],
+    testPathIgnorePatterns: platform === "ios" ? [] : [SAME_ON_BOTH],
     transformIgnorePatterns: [
       "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@sentry/react-native|@shopify|@bam.tech|standard-navigation|supercluster|kdbush))",
       ...preset.transformIgnorePatterns.slice(1),
@@ -26,6 +28,8 @@ const project = (platform) => {
 
 module.exports = {
   projects: [project("ios"), project("android")],
+  // Tests often wait for the server, so two run side by side even on two cores.
+  maxWorkers: 2,
   globalSetup: "<rootDir>/src/testing/start-server.mjs",
   globalTeardown: "<rootDir>/src/testing/stop-server.mjs",
   // React Native loads its parts on first use, so with an empty cache a file's first test

@@ -1,9 +1,4 @@
-import {
-  configure,
-  render,
-  screen,
-  userEvent,
-} from "@testing-library/react-native";
+import { render, screen, userEvent } from "@testing-library/react-native";
 import * as Notifications from "expo-notifications";
 import { Linking } from "react-native";
 import { closeAccount } from "~/storage/account";
@@ -18,8 +13,6 @@ jest.mock("expo-linking", () => ({
 }));
 jest.mock("react-native-maps", () => ({}));
 jest.mock("@react-native-community/datetimepicker", () => ({}));
-
-configure({ asyncUtilTimeout: 20_000 });
 
 const press = async (name) =>
   userEvent.press(await screen.findByRole("button", { name }));

@@ -24,9 +24,8 @@ async function openAt(centre, member) {
   setCentre(centre);
   const { result } = renderHook(useResults);
   const expectShown = (...posts) =>
-    waitFor(
-      () => expect(result.current).toMatchObject({ state: "ready", posts }),
-      { timeout: 20 * SECOND },
+    waitFor(() =>
+      expect(result.current).toMatchObject({ state: "ready", posts }),
     );
   return { result, expectShown };
 }

@@ -1,5 +1,9 @@
 // Only the device is faked. A test mocks any other device API that it needs.
+import { cleanupAsync, configure } from "@testing-library/react-native/pure";
 import "react-native-gesture-handler/jestSetup";
+import { PATIENCE_MS } from "./until";
+
+configure({ asyncUtilTimeout: PATIENCE_MS });
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
@@ -63,6 +67,6 @@ for (const level of ["info", "warn"]) {
 
 afterEach(async () => {
   // First, or a screen would follow the stores as they empty, outside act().
-  await require("@testing-library/react-native/pure").cleanupAsync();
+  await cleanupAsync();
   require("~/storage/account").closeAccount();
 });

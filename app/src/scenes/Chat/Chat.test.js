@@ -29,7 +29,6 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
 }));
 
 const Stack = createStackNavigator();
-const PATIENT = { timeout: 20_000 };
 const composer = () => screen.getByTestId("composer");
 const pressSend = () => fireEvent.press(screen.getByTestId("send"));
 
@@ -51,7 +50,7 @@ async function openChat(fields) {
       </NavigationContainer>
     </Providers>,
   );
-  await screen.findByTestId("composer", {}, PATIENT);
+  await screen.findByTestId("composer");
   return owner;
 }
 
@@ -68,7 +67,7 @@ test("a first line fits the category, and a double tap sends it once", async () 
   fireEvent.press(screen.getByText("Hi! I think this is my pet."));
   pressSend();
   pressSend();
-  await screen.findByLabelText(/this is my pet.*Sent$/, {}, PATIENT);
+  await screen.findByLabelText(/this is my pet.*Sent$/);
   expect(screen.getAllByTestId("message")).toHaveLength(1);
   expect(composer().props.value).toBe("");
   const { conversations } = (await act(() => owner.http.get("/conversations")))
@@ -86,7 +85,7 @@ test("text that could not be stored stays in the composer", async () => {
       : store(key, value),
   );
   pressSend();
-  await waitFor(() => screen.getByText(/Could not save the message/), PATIENT);
+  await waitFor(() => screen.getByText(/Could not save the message/));
   AsyncStorage.setItem.mockImplementation(store);
   expect(composer().props.value).toBe("Precious");
   expect(screen.queryByTestId("message")).toBeNull();

@@ -25,7 +25,6 @@ jest.mock("~/containers/MapCanvas/googleMaps", () => ({
 }));
 
 const Tab = createBottomTabNavigator();
-const PATIENT = { timeout: 20_000 };
 const coordinateOf = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
 const googleMap = () => screen.getByTestId("google-map");
 const markers = () => screen.UNSAFE_getAllByType("Marker");
@@ -55,7 +54,7 @@ async function openMap(summary) {
     </Providers>,
   );
   measure("map");
-  await screen.findByText(summary, {}, PATIENT);
+  await screen.findByText(summary);
 }
 
 test("each drawing has its image", () => {
@@ -91,7 +90,7 @@ test("region events fetch nothing, and only a gesture offers a new search (react
     "/posts",
     expect.objectContaining(elsewhere),
   );
-  await screen.findByText("No pets within 10 km", {}, PATIENT);
+  await screen.findByText("No pets within 10 km");
 });
 
 test("markers are images, and a new look is a new marker (react-native-maps#5877, #5670, #5778)", async () => {
@@ -111,7 +110,7 @@ test("markers are images, and a new look is a new marker (react-native-maps#5877
 
   const before = pin();
   await owner.http.post(`/posts/${post.id}/status`, { status: "found" });
-  await screen.findByLabelText(/^Found \(pet located\)/, {}, PATIENT);
+  await screen.findByLabelText(/^Found \(pet located\)/);
   expect(pin().props.image).toEqual(IMAGES["located-dog"]);
   expect(pin() === before).toBe(false);
 
@@ -158,7 +157,7 @@ test("a tap places the picker's pin, and a late GPS fix does not move it (react-
   });
   screen.rerender(picker(lisbon));
   await act(async () => giveFix({ permission: "granted", position: area }));
-  await screen.findByText(/Lisboa/, {}, PATIENT);
+  await screen.findByText(/Lisboa/);
   fireEvent(screen.getByTestId("picker-pin"), "dragEnd", {
     nativeEvent: { coordinate: { latitude: 0, longitude: 0 } },
   });

@@ -35,7 +35,6 @@ jest.mock("expo-file-system", () => ({
 afterEach(() => jest.restoreAllMocks());
 
 const Stack = createStackNavigator();
-const PATIENT = { timeout: 20_000 };
 const button = (name) => screen.queryByRole("button", { name });
 const press = (name) => act(async () => fireEvent.press(button(name)));
 
@@ -55,7 +54,7 @@ async function open(member, post, params) {
       </NavigationContainer>
     </Providers>,
   );
-  await screen.findByText(post.description, {}, PATIENT);
+  await screen.findByText(post.description);
 }
 
 describe("Post Detail", () => {
@@ -110,12 +109,9 @@ describe("Post Detail", () => {
     fireEvent.press(button("Mark as Found"));
     // The second half of a double tap confirms nothing.
     expect(button("Yes, pet located")).toBeDisabled();
-    await waitFor(
-      () => expect(button("Yes, pet located")).toBeEnabled(),
-      PATIENT,
-    );
+    await waitFor(() => expect(button("Yes, pet located")).toBeEnabled());
     await press("Yes, pet located");
-    await waitFor(() => expect(button("Got it")).not.toBeNull(), PATIENT);
+    await waitFor(() => expect(button("Got it")).not.toBeNull());
     await press("Got it");
 
     expect(screen.getAllByTestId("status-badge")[0]).toHaveTextContent(/Lost$/);

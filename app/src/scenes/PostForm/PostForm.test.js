@@ -28,7 +28,6 @@ jest.mock("react-native-maps", () => ({}));
 
 const Stack = createStackNavigator();
 const navigation = createNavigationContainerRef();
-const PATIENT = { timeout: 20_000 };
 const Nothing = () => null;
 
 function Home() {
@@ -78,7 +77,7 @@ test("killed behind the camera, the form comes back with the photo (expo#43913)"
   picker.getPendingResultAsync.mockReturnValueOnce(picked(1));
   await restoreSession();
   launch();
-  expect(await screen.findByTestId("form-photo", {}, PATIENT)).toBeTruthy();
+  expect(await screen.findByTestId("form-photo")).toBeTruthy();
   await act(async () => navigation.goBack());
   expect(screen.getByTestId("form-category-found")).toBeChecked();
 });
@@ -91,7 +90,7 @@ test("the form also comes back when Android rebuilds only the screens", async ()
 
   picker.getPendingResultAsync.mockReturnValueOnce(picked(1));
   launch();
-  expect(await screen.findByTestId("form-photo", {}, PATIENT)).toBeTruthy();
+  expect(await screen.findByTestId("form-photo")).toBeTruthy();
 });
 
 test("a blocked camera leads to the system's settings", async () => {
@@ -114,7 +113,7 @@ test("back goes a step back, then leaves with no empty draft", async () => {
   expect(screen.getByText("Step 1 of 4")).toBeTruthy();
   await act(async () => navigation.goBack());
   expect(routeNames()).toEqual(["Home"]);
-  await waitFor(() => expect(hasUnsentDrafts()).toBe(false), PATIENT);
+  await waitFor(() => expect(hasUnsentDrafts()).toBe(false));
 });
 
 test("the system's calendar gives the day that was tapped, at any hour", async () => {
@@ -147,9 +146,9 @@ test("publishing turns the form into the post, and leaves a chat that opened ove
     .mockImplementationOnce((...call) => held.then(() => post(...call)));
 
   await press("form-submit");
-  expect(await screen.findByText("Publishing…", {}, PATIENT)).toBeTruthy();
+  expect(await screen.findByText("Publishing…")).toBeTruthy();
   await act(async () => navigation.navigate("Chat"));
   resume();
-  await waitFor(() => expect(hasUnsentDrafts()).toBe(false), PATIENT);
+  await waitFor(() => expect(hasUnsentDrafts()).toBe(false));
   expect(routeNames()).toEqual(["Home", "PostDetail", "Chat"]);
 });

@@ -71,11 +71,7 @@ test("the token goes to the server, whose refusal shows, and Google forgets the 
   });
   await pressGoogle();
   expect(
-    await screen.findByText(
-      "Google could not confirm this sign-in.",
-      {},
-      { timeout: 20_000 },
-    ),
+    await screen.findByText("Google could not confirm this sign-in."),
   ).toBeOnTheScreen();
   expect(GoogleSignin.signOut).toHaveBeenCalled();
 });
