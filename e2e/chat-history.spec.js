@@ -1,5 +1,5 @@
 import { seedMessages } from "../server/src/testing/seed-chat.js";
-import { arrangeChat, bubble, sendText } from "./support/chat.js";
+import { arrangeChat, bubble, sendText, textsFromTop } from "./support/chat.js";
 import { button, expect, test } from "./support/fixtures.js";
 
 const OLDER_PAGE = /\/messages\?before=/;
@@ -68,6 +68,11 @@ test("a chat of 10,000 messages opens with one page, and older ones load with no
   await scrollUpUntil(page, oldest);
   await expectToStayPut(page, oldest, release);
   expect(fetched.size).toBe(100);
+  // Rows have been recycled by now, and a screen reader must still meet them in order.
+  const numbers = (await textsFromTop(page)).map((text) =>
+    Number(text.split(" ")[1]),
+  );
+  expect(numbers).toEqual(numbers.toSorted((a, b) => a - b));
 
   await button(page, "Go to the latest message").click();
   await expect(bubble(page, "Message 10000")).toBeInViewport();

@@ -1,5 +1,6 @@
 import { SIGN_IN } from "@lost-pet-map/core";
 import { goOnline, openChat } from "../server/src/testing/chat.js";
+import { signInModerator } from "../server/src/testing/moderation.js";
 import { publishPost } from "../server/src/testing/posts.js";
 import {
   arrangeChat,
@@ -240,12 +241,7 @@ test("a banner follows the post as it is resolved, hidden, removed and deleted",
   await sendText(page, "Still here");
   await expectState(bubble(page, "Still here"), "Sent");
 
-  const moderator = await server.signIn("Moderator");
-  await server.app.db
-    .updateTable("users")
-    .set({ role: "moderator" })
-    .where("id", "=", moderator.id)
-    .execute();
+  const moderator = await signInModerator(server);
   await moderator.post(`/moderation/posts/${post.id}/remove`, {});
   await expect(banner).toContainText("A moderator removed this post");
   await expect(page.getByTestId("chat-closed")).toContainText("read-only");

@@ -79,7 +79,7 @@ test("a failure is not an empty area, and offline the saved pins can still be fi
   await page.context().setOffline(true);
   await expect(page.getByTestId("offline-bar")).toBeVisible();
   await expect(summary(page)).toHaveText(
-    /^2 pets within 25 kmSaved (just now|1 min ago)$/,
+    /^2 pets within 25\skmSaved (just now|1 min ago)$/,
   );
   await page.getByTestId("filter-found").click();
   await expect(pins(page)).toHaveAccessibleName(/^Found/);

@@ -63,17 +63,17 @@ test("acceptance 3: category filter", async ({ server, openApp }) => {
   // The List has the same filters, and its own change them for both.
   await page.getByTestId("tab-list").click();
   const rows = onList(page).getByTestId("post-row");
-  await expect(rows).toHaveText([/Adoption.*Cat · Siamese6 km · just now/]);
+  await expect(rows).toHaveText([/Adoption.*Cat · Siamese6\skm · just now/]);
   await choice(onList(page), "Adoption").click();
   await expect(rows).toHaveCount(3);
   await expectAccessible(page);
   await choice(onList(page), "Dog").click();
-  await expect(rows).toHaveText([/Lost.*Dog · Beagle4 km/]);
+  await expect(rows).toHaveText([/Lost.*Dog · Beagle4\skm/]);
 
   await page.getByTestId("tab-map").click();
   await pins(page).click();
   await expect(page.getByTestId("preview-card")).toContainText(
-    /Lost.*Dog · Beagle4 km · just now/,
+    /Lost.*Dog · Beagle4\skm · just now/,
   );
   await page.getByTestId("preview-post").click();
   await expect(page.getByText("A seeded post.")).toBeVisible();
@@ -175,7 +175,7 @@ test("Long Beach: the nearest 200 of 23,741 animals, and the pile of 373 at one 
   const lost = pile.filter(({ category }) => category === "lost").length;
   await choice(page, "Lost").click();
   await slideTo(onMap(page), 1);
-  await expect(summary(page)).toHaveText(/^\d+ pets within 1 km$/);
+  await expect(summary(page)).toHaveText(/^\d+ pets within 1\skm$/);
   await button(page, `${lost} pets: Lost ${lost}`).click();
   await expect(
     page.getByRole("heading", { name: `${lost} pets at this spot` }),

@@ -66,6 +66,13 @@ test("a shared link opens the whole post after sign-in", async ({
     ratio: 0.9,
   });
   await expectAccessible(page);
+
+  await button(page, "Enlarge photo 2").click();
+  await expect(
+    page.getByTestId("photo-viewer").locator("img").last(),
+  ).toHaveAttribute("src", server.origin + post.photoUrls[1]);
+  await button(page, "Close").click();
+  await expect(page.getByTestId("photo-viewer")).toBeHidden();
 });
 
 test("a post opens at once with what the list knows, before the server answers", async ({

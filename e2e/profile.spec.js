@@ -85,9 +85,9 @@ test("changes made offline show at once, and reach the server later", async ({
 
   await button(page, "Shorter distance").click();
   await expect(page.getByText("Default distance: 9 km")).toBeVisible();
-  await toggle(page, "New message").click();
+  await toggle(page, "New message").press("Space");
   await expect(toggle(page, "New message")).not.toBeChecked();
-  await expect(page.getByText("Saved on this device.")).toBeVisible();
+  await expect(page.getByText("Saved on this phone.")).toBeVisible();
   await page.getByRole("radio", { name: "Português" }).click();
 
   await page.context().setOffline(false);
@@ -158,7 +158,7 @@ test("a member unblocks someone, and downloads their data", async ({
   await expect(button(page, "Unblock Pest")).toBeVisible();
   await expectAccessible(page);
   await button(page, "Unblock Pest").click();
-  await expect(page.getByText("You have blocked nobody.")).toBeVisible();
+  await expect(page.getByText("You have not blocked anyone.")).toBeVisible();
   await expectSaved(member, { blockedUserIds: [] });
 });
 

@@ -24,7 +24,7 @@ export const WORDS = {
       resolved: "Resolvido",
     },
     species: { dog: "Cachorro", cat: "Gato", other: "Outro animal" },
-    sex: { male: "Macho", female: "Fêmea", unknown: "Não sei" },
+    sex: { male: "Macho", female: "Fêmea", unknown: "Desconhecido" },
     size: { small: "Pequeno", medium: "Médio", large: "Grande" },
     unknownArea: "Área desconhecida",
   },

@@ -19,20 +19,16 @@ export const bubble = (page, text) =>
 export const expectState = (message, state) =>
   expect(message).toHaveAccessibleName(new RegExp(`, ${state}$`));
 
-/** The list recycles its views, so their order on screen is not their order in the page. */
+/** In the page's order, which is what a screen reader follows. */
 export const textsFromTop = (page) =>
   page
     .getByTestId("message")
     .evaluateAll((bubbles) =>
-      bubbles
-        .sort(
-          (a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y,
-        )
-        .map(
-          (one) =>
-            one.querySelector("[data-testid=message-text]")?.textContent ??
-            "(photo)",
-        ),
+      bubbles.map(
+        (one) =>
+          one.querySelector("[data-testid=message-text]")?.textContent ??
+          "(photo)",
+      ),
     );
 
 export async function sendText(page, text) {

@@ -31,22 +31,30 @@ export default function ConfirmSheet({
   }
 
   return (
-    <Sheet title={title} onDismiss={onDismiss} testID="confirm-sheet">
+    <Sheet
+      title={title}
+      onDismiss={onDismiss}
+      testID="confirm-sheet"
+      footer={
+        <>
+          {error && <Notice tone="error" text={describeError(error)} />}
+          <Button
+            testID="confirm"
+            danger={danger}
+            disabled={disabled}
+            loading={busy}
+            onPress={confirm}
+          >
+            {confirmLabel}
+          </Button>
+          <Button mode="text" onPress={onDismiss}>
+            {t("common.cancel")}
+          </Button>
+        </>
+      }
+    >
       {text && <Text variant="bodyLarge">{text}</Text>}
       {children}
-      {error && <Notice tone="error" text={describeError(error)} />}
-      <Button
-        testID="confirm"
-        danger={danger}
-        disabled={disabled}
-        loading={busy}
-        onPress={confirm}
-      >
-        {confirmLabel}
-      </Button>
-      <Button mode="text" onPress={onDismiss}>
-        {t("common.cancel")}
-      </Button>
     </Sheet>
   );
 }

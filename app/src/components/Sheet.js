@@ -10,8 +10,11 @@ import { Text } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themedStyles } from "~/theme";
 
-/** A panel that rises over the screen while it is mounted. Back, or a tap outside, dismisses it. */
-export default function Sheet({ title, onDismiss, children, testID }) {
+/**
+ * A panel that rises over the screen while it is mounted. Back, or a tap outside, dismisses it.
+ * Its `footer` stays in view, however long the rest is.
+ */
+export default function Sheet({ title, footer, onDismiss, children, testID }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
@@ -31,21 +34,20 @@ export default function Sheet({ title, onDismiss, children, testID }) {
         />
         <View
           testID={testID}
-          style={styles.sheet}
+          style={[styles.sheet, { paddingBottom: insets.bottom }]}
           onAccessibilityEscape={onDismiss}
         >
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[
-              styles.content,
-              { paddingBottom: 16 + insets.bottom },
-            ]}
+            tabIndex={0}
+            contentContainerStyle={styles.content}
           >
             <Text variant="titleLarge" role="heading">
               {title}
             </Text>
             {children}
           </ScrollView>
+          <View style={styles.footer}>{footer}</View>
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -67,5 +69,6 @@ const useStyles = themedStyles(({ colors }) => ({
     borderTopRightRadius: 20,
     backgroundColor: colors.elevation.level3,
   },
-  content: { gap: 12, padding: 20 },
+  content: { gap: 12, padding: 20, paddingBottom: 4 },
+  footer: { gap: 4, paddingHorizontal: 20, paddingVertical: 8 },
 }));

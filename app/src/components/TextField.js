@@ -1,10 +1,18 @@
 import { useController } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 import { Text, TextInput } from "react-native-paper";
+import { GROWS_WITH_TEXT, RADIUS } from "~/theme";
 import FieldNote from "./FieldNote";
 
 /** A field of a react-hook-form form. Its label stands above it, where large text can wrap. */
-export default function TextField({ control, name, label, hint, ...props }) {
+export default function TextField({
+  control,
+  name,
+  label,
+  hint,
+  contentStyle,
+  ...props
+}) {
   const { field, fieldState } = useController({ control, name });
   return (
     <View style={styles.field}>
@@ -14,12 +22,14 @@ export default function TextField({ control, name, label, hint, ...props }) {
       <TextInput
         ref={field.ref}
         mode="outlined"
+        outlineStyle={styles.outline}
         aria-label={label}
         aria-invalid={fieldState.invalid}
         error={fieldState.invalid}
         value={field.value}
         onChangeText={field.onChange}
         onBlur={field.onBlur}
+        contentStyle={[props.multiline && GROWS_WITH_TEXT, contentStyle]}
         {...props}
       />
       <FieldNote error={fieldState.error?.message} hint={hint} />
@@ -27,4 +37,7 @@ export default function TextField({ control, name, label, hint, ...props }) {
   );
 }
 
-const styles = StyleSheet.create({ field: { gap: 4 } });
+const styles = StyleSheet.create({
+  field: { gap: 4 },
+  outline: { borderRadius: RADIUS },
+});

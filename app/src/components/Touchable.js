@@ -1,5 +1,12 @@
-import { Pressable, StyleSheet } from "react-native";
+import { Platform, Pressable, StyleSheet } from "react-native";
 import { TOUCH_TARGET } from "~/theme";
+
+// In a browser, Pressable answers the space bar only as a button.
+const pressOnSpace = (onPress) => (event) => {
+  if (event.key !== " ") return;
+  event.preventDefault();
+  onPress(event);
+};
 
 /** The base of every control: a thumb-sized target that shows when it is pressed or disabled. */
 export default function Touchable({
@@ -8,6 +15,7 @@ export default function Touchable({
   role = "button",
   ...props
 }) {
+  const needsSpace = Platform.OS === "web" && role !== "button" && !disabled;
   return (
     <Pressable
       role={role}
@@ -18,6 +26,7 @@ export default function Touchable({
         pressed && styles.pressed,
         disabled && styles.disabled,
       ]}
+      onKeyDown={needsSpace ? pressOnSpace(props.onPress) : undefined}
       {...props}
     />
   );

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { Text } from "react-native-paper";
 import Icon from "~/components/Icon";
 import { useConnection } from "~/network/connection";
-import { themedStyles } from "~/theme";
+import { IN_A_BAR, themedStyles } from "~/theme";
 
 export default function OfflineBar() {
   const { t } = useTranslation();
@@ -18,7 +18,7 @@ export default function OfflineBar() {
       style={styles.bar}
     >
       <Icon name="cloud-off-outline" size={16} color={styles.text.color} />
-      <Text variant="labelMedium" style={styles.text}>
+      <Text variant="labelMedium" {...IN_A_BAR} style={styles.text}>
         {t("common.offline")}
       </Text>
     </View>

@@ -42,7 +42,7 @@ export default function PhotoSourceButtons({
         <Notice tone="error" text={describeError(error)}>
           {error.code === "camera_blocked" && openSystemSettings && (
             <Button mode="outlined" onPress={openSystemSettings}>
-              {t("form.photos.openSettings")}
+              {t("common.openSettings")}
             </Button>
           )}
         </Notice>

@@ -24,6 +24,11 @@ export default function PhotoSourceSheet({
       title={t("form.photos.add")}
       onDismiss={onDismiss}
       testID="photo-source-sheet"
+      footer={
+        <Button mode="text" onPress={onDismiss}>
+          {t("common.cancel")}
+        </Button>
+      }
     >
       <PhotoSourceButtons
         limit={limit}
@@ -34,9 +39,6 @@ export default function PhotoSourceSheet({
         }}
       />
       {children}
-      <Button mode="text" onPress={onDismiss}>
-        {t("common.cancel")}
-      </Button>
     </Sheet>
   );
 }

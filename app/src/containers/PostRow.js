@@ -6,7 +6,12 @@ import Photo from "~/components/Photo";
 import StatusBadge from "~/components/StatusBadge";
 import Touchable from "~/components/Touchable";
 import useMinute from "~/hooks/useMinute";
-import { formatAge, formatArea, formatDistance } from "~/i18n/format";
+import {
+  describePet,
+  formatAge,
+  formatArea,
+  formatDistance,
+} from "~/i18n/format";
 import { RADIUS, themedStyles } from "~/theme";
 
 /** A search result or a whole post, in brief. Its children, such as buttons, go under it. */
@@ -43,9 +48,7 @@ export default function PostRow({
             )}
           </View>
           <Text variant="titleMedium" numberOfLines={2}>
-            {[t(`species.${post.species}`), post.breed]
-              .filter(Boolean)
-              .join(" · ")}
+            {describePet(post)}
           </Text>
           <Text variant="bodySmall" style={styles.quiet}>
             {where} · {formatAge(post.createdAt, now)}

@@ -44,8 +44,13 @@ export default function ShareSheet({ post, onDismiss }) {
       testID="share-sheet"
       title={t("post.share.title")}
       onDismiss={onDismiss}
+      footer={
+        <Button mode="text" onPress={onDismiss}>
+          {t("common.cancel")}
+        </Button>
+      }
     >
-      <Text variant="bodyMedium">{t("post.share.meaning")}</Text>
+      <Text variant="bodyLarge">{t("post.share.meaning")}</Text>
       {failed && <Notice tone="error" text={t("post.share.failed")} />}
       {ways.map(([name, icon, share], index) => (
         <Button
@@ -58,9 +63,6 @@ export default function ShareSheet({ post, onDismiss }) {
           {t(`post.share.${name}`)}
         </Button>
       ))}
-      <Button mode="text" onPress={onDismiss}>
-        {t("common.cancel")}
-      </Button>
     </Sheet>
   );
 }

@@ -1,14 +1,11 @@
 import { statusWord } from "@lost-pet-map/core";
 import i18n from ".";
-import { formatDate, formatTime, localMoment } from "./format";
+import { describePet, formatDate, formatTime, localMoment } from "./format";
 
 const PREVIEW_LENGTH = 120;
 
 export const describePerson = ({ displayName, deleted }) =>
   deleted ? i18n.t("chat.deletedUser") : displayName;
-
-export const describePet = ({ species, breed }) =>
-  [i18n.t(`species.${species}`), breed].filter(Boolean).join(" · ");
 
 /** A message on one short line. */
 export function describeMessage({ text }) {
@@ -24,7 +21,7 @@ const daysAgo = (time, now) =>
     .diff(localMoment(time).startOf("day"), "days");
 
 export function formatDay(time, now) {
-  const word = ["chat.today", "chat.yesterday"][daysAgo(time, now)];
+  const word = ["common.today", "common.yesterday"][daysAgo(time, now)];
   return word ? i18n.t(word) : formatDate(time);
 }
 
@@ -32,7 +29,9 @@ export function formatDay(time, now) {
 export function formatLastActive(time, now) {
   const days = daysAgo(time, now);
   if (days <= 0) return formatTime(time);
-  return days === 1 ? i18n.t("chat.yesterday") : localMoment(time).format("l");
+  return days === 1
+    ? i18n.t("common.yesterday")
+    : localMoment(time).format("l");
 }
 
 /** "Lost · Dog · Beagle", for a conversation's `post`, which is null once deleted. */

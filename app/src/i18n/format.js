@@ -27,11 +27,15 @@ export const formatDate = (time) => localMoment(time).format("LL");
 export const formatTime = (time) => localMoment(time).format("LT");
 export const formatDateTime = (time) => localMoment(time).format("lll");
 
+/** A line never breaks between the number and its unit. */
 export function formatDistance(km) {
   const metres = Math.round(km * 100) * 10;
-  if (metres < 1000) return `${metres} m`;
-  return `${km.toLocaleString(i18n.language, { maximumFractionDigits: km < 10 ? 1 : 0 })} km`;
+  if (metres < 1000) return `${metres}\u00a0m`;
+  return `${km.toLocaleString(i18n.language, { maximumFractionDigits: km < 10 ? 1 : 0 })}\u00a0km`;
 }
+
+export const describePet = ({ species, breed }) =>
+  [i18n.t(`species.${species}`), breed].filter(Boolean).join(" · ");
 
 export const formatArea = (areaName) =>
   !areaName || areaName === UNKNOWN_AREA ? i18n.t("unknownArea") : areaName;

@@ -4,7 +4,7 @@ import { Text } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import IconButton from "~/components/IconButton";
 import OfflineBar from "~/containers/OfflineBar";
-import { themedStyles, useTheme } from "~/theme";
+import { IN_A_BAR, themedStyles, useTheme } from "~/theme";
 
 /** Every screen's bar. It takes the options `title`, `headerTitle()` and `headerRight()`. */
 export default function Header({ navigation, options, back }) {
@@ -33,7 +33,7 @@ export default function Header({ navigation, options, back }) {
             <Text
               variant="titleLarge"
               role="heading"
-              numberOfLines={1}
+              {...IN_A_BAR}
               style={styles.title}
             >
               {options.title}

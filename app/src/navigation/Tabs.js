@@ -1,11 +1,11 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
-import { Platform } from "react-native";
+import { Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Icon from "~/components/Icon";
 import useInterruptedPick from "~/hooks/useInterruptedPick";
 import { useUnreadTotal } from "~/stores/conversations";
-import { STRONG, useTheme } from "~/theme";
+import { STRONG, themedStyles, useTheme } from "~/theme";
 import Header from "./Header";
 import { TABS } from "./screens";
 import useNotificationTaps from "./useNotificationTaps";
@@ -22,6 +22,7 @@ function isBehind({ navigation, route }) {
 export default function Tabs() {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const styles = useStyles();
   const insets = useSafeAreaInsets();
   useInterruptedPick();
   const unread = useUnreadTotal();
@@ -53,12 +54,14 @@ export default function Tabs() {
             title: t(`common.tabs.${name}`),
             ...(name === "Chats" && badge),
             tabBarButtonTestID: `tab-${name.toLowerCase()}`,
-            tabBarIcon: ({ color }) => (
-              <Icon
-                name={icon}
-                size={opens ? 30 : 24}
-                color={opens ? colors.primary : color}
-              />
+            tabBarIcon: ({ color, focused }) => (
+              <View style={[styles.pill, focused && styles.current]}>
+                <Icon
+                  name={focused || opens ? icon : `${icon}-outline`}
+                  size={opens ? 30 : 24}
+                  color={opens ? colors.primary : color}
+                />
+              </View>
             ),
           }}
           listeners={({ navigation }) => ({
@@ -73,3 +76,14 @@ export default function Tabs() {
     </Tab.Navigator>
   );
 }
+
+const useStyles = themedStyles(({ colors }) => ({
+  pill: {
+    width: 52,
+    height: 28,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: 14,
+  },
+  current: { backgroundColor: colors.primaryContainer },
+}));

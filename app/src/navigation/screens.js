@@ -17,7 +17,7 @@ import Profile from "~/scenes/Profile";
 /** The bottom tabs, in order. One that `opens` a screen is a button, with no scene of its own. */
 export const TABS = [
   { name: "Map", scene: MapScene, path: "", icon: "map-marker-radius" },
-  { name: "List", scene: List, path: "list", icon: "format-list-bulleted" },
+  { name: "List", scene: List, path: "list", icon: "view-list" },
 
   { name: "NewPost", opens: "PostForm", icon: "plus-circle" },
 

@@ -2,8 +2,8 @@ import { SECOND } from "@lost-pet-map/core";
 import debounce from "lodash.debounce";
 import { showToast } from "~/components/Toasts";
 import i18n from "~/i18n";
-import { describeMessage, describePet } from "~/i18n/chatWords";
-import { formatArea } from "~/i18n/format";
+import { describeMessage } from "~/i18n/chatWords";
+import { describePet, formatArea } from "~/i18n/format";
 import { api } from "~/network/api";
 import {
   askNotificationPermission,

@@ -8,6 +8,9 @@ export const FONT_FILES = { OpenSans_400Regular, OpenSans_600SemiBold };
 export const REGULAR = { fontFamily: "OpenSans_400Regular", fontWeight: "400" };
 export const STRONG = { fontFamily: "OpenSans_600SemiBold", fontWeight: "400" };
 
+/** For text that stays on screen. As in the system's own bars, it grows less, to leave room for the content. */
+export const IN_A_BAR = { maxFontSizeMultiplier: 1.4 };
+
 const type = (face, fontSize, lineHeight) => ({
   ...face,
   fontSize,

@@ -1,11 +1,11 @@
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet } from "react-native";
 import { MD3DarkTheme, MD3LightTheme, useTheme } from "react-native-paper";
 import dark from "./dark";
 import { fonts } from "./fonts";
 import light from "./light";
 
 export { useTheme };
-export { FONT_FILES, REGULAR, STRONG } from "./fonts";
+export { FONT_FILES, IN_A_BAR, REGULAR, STRONG } from "./fonts";
 export { CATEGORY_ICONS, PET_COLORS, SPECIES_ICONS } from "./pets";
 
 export const TOUCH_TARGET = 44;
@@ -15,6 +15,11 @@ export const FLOATING = {
   boxShadow:
     "0 0 0 1px rgba(255, 255, 255, 0.16), 0 2px 8px rgba(16, 28, 46, 0.22)",
 };
+
+// A phone's field grows with its text by itself; a browser's must be told to.
+export const GROWS_WITH_TEXT = Platform.select({
+  web: { fieldSizing: "content" },
+});
 
 export const AVATAR_COLORS = [
   "#5f3dc4",

@@ -11,7 +11,6 @@ export default function Pager({ ref, onPage, children }) {
     <ScrollView
       ref={scroller}
       horizontal
-      tabIndex={0}
       showsHorizontalScrollIndicator={false}
       scrollEventThrottle={50}
       onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) =>

@@ -5,6 +5,8 @@ import { Text } from "react-native-paper";
 import { PET_COLORS, RADIUS, themedStyles, TOUCH_TARGET } from "~/theme";
 import Icon from "../Icon";
 import IconButton from "../IconButton";
+import PhotoViewer from "../PhotoViewer";
+import Touchable from "../Touchable";
 import Pager from "./Pager";
 import Slide from "./Slide";
 
@@ -17,6 +19,7 @@ export default function PhotoCarousel({ photos, isPrivate, isCompact }) {
   const styles = useStyles();
   const pager = useRef(null);
   const [turnedTo, setTurnedTo] = useState(0);
+  const [enlarged, setEnlarged] = useState(null);
   const total = photos.length;
   const page = Math.min(turnedTo, total - 1);
 
@@ -44,11 +47,18 @@ export default function PhotoCarousel({ photos, isPrivate, isCompact }) {
       <Pager ref={pager} onPage={setTurnedTo}>
         {photos.map((photo, index) => (
           <View key={photo} collapsable={false} style={styles.page}>
-            <Slide
-              photo={photo}
-              isPrivate={isPrivate}
-              label={t("post.photos.one", { number: index + 1, total })}
-            />
+            <Touchable
+              role="button"
+              aria-label={t("post.photos.enlarge", { number: index + 1 })}
+              style={styles.page}
+              onPress={() => setEnlarged(photo)}
+            >
+              <Slide
+                photo={photo}
+                isPrivate={isPrivate}
+                label={t("post.photos.one", { number: index + 1, total })}
+              />
+            </Touchable>
           </View>
         ))}
       </Pager>
@@ -60,6 +70,11 @@ export default function PhotoCarousel({ photos, isPrivate, isCompact }) {
             {page + 1} / {total}
           </Text>
         </>
+      )}
+      {photos.includes(enlarged) && (
+        <PhotoViewer onDismiss={() => setEnlarged(null)}>
+          <Slide isEnlarged photo={enlarged} isPrivate={isPrivate} />
+        </PhotoViewer>
       )}
     </View>
   );

@@ -59,11 +59,16 @@ export default function StatusSheet({ post: current, offersAll, onDismiss }) {
 
   if (!move) {
     return (
-      <Sheet title={t("post.actions.changeStatus")} onDismiss={onDismiss}>
+      <Sheet
+        title={t("post.actions.changeStatus")}
+        onDismiss={onDismiss}
+        footer={
+          <Button mode="text" onPress={onDismiss}>
+            {t("common.close")}
+          </Button>
+        }
+      >
         <ReopenNote post={post} />
-        <Button mode="text" onPress={onDismiss}>
-          {t("common.close")}
-        </Button>
       </Sheet>
     );
   }

@@ -26,7 +26,7 @@ test("a drag, or a screen reader's run of steps, commits once", async () => {
 
   act(() => thumb().onSlidingStart());
   for (const share of [0.6, 0.7, 0.72]) act(() => thumb().onValueChange(share));
-  expect(slider()).toHaveAccessibilityValue({ text: "50 km" });
+  expect(slider()).toHaveAccessibilityValue({ text: "50\u00a0km" });
   expect(thumb().value).toBe(0.5);
   act(() => thumb().onSlidingComplete(0.72));
 

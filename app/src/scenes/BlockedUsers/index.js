@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { Text } from "react-native-paper";
@@ -7,6 +6,7 @@ import Avatar from "~/components/Avatar";
 import Button from "~/components/Button";
 import Card from "~/components/Card";
 import EmptyState from "~/components/EmptyState";
+import LongList from "~/components/LongList";
 import { showFailure, showToast } from "~/components/Toasts";
 import { unblockUser, useBlockedUsers } from "~/stores/blocks";
 
@@ -29,7 +29,7 @@ function BlockedUser({ user }) {
         aria-label={t("profile.blocked.unblockName", { name })}
         onPress={unblock}
       >
-        {t("profile.blocked.unblock")}
+        {t("common.unblock")}
       </Button>
     </Card>
   );
@@ -47,7 +47,7 @@ export default function BlockedUsers() {
       />
     );
   return (
-    <FlashList
+    <LongList
       data={users}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <BlockedUser user={item} />}

@@ -1,7 +1,7 @@
 import { MAX_MESSAGE_LENGTH, PHOTO } from "@lost-pet-map/core";
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Platform, TextInput, View } from "react-native";
+import { TextInput, View } from "react-native";
 import FieldNote from "~/components/FieldNote";
 import IconButton from "~/components/IconButton";
 import PhotoSourceSheet from "~/containers/PhotoSourceSheet";
@@ -13,12 +13,16 @@ import {
   setUnsentText,
   useUnsentText,
 } from "~/stores/unsentTexts";
-import { REGULAR, themedStyles, TOUCH_TARGET, useTheme } from "~/theme";
+import {
+  GROWS_WITH_TEXT,
+  REGULAR,
+  themedStyles,
+  TOUCH_TARGET,
+  useTheme,
+} from "~/theme";
 
 // Well past what can be sent, so that a long paste is kept whole to be cut down by hand.
 const MAX_KEPT_LENGTH = 5 * MAX_MESSAGE_LENGTH;
-// A phone's field grows with its text by itself; a browser's must be told to.
-const GROWS = Platform.select({ web: { fieldSizing: "content" } });
 
 export default function Composer({ chat }) {
   const { t } = useTranslation();
@@ -90,7 +94,7 @@ export default function Composer({ chat }) {
           placeholderTextColor={colors.onSurfaceVariant}
           value={typed}
           onChangeText={type}
-          style={[styles.input, GROWS]}
+          style={[styles.input, GROWS_WITH_TEXT]}
         />
         <IconButton
           icon="send"

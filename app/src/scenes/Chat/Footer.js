@@ -28,7 +28,7 @@ export default function Footer({ chat }) {
           </Text>
           {blockedIds.has(other.id) && (
             <Button mode="outlined" onPress={() => unblockUser(other.id)}>
-              {t("chat.block.undo")}
+              {t("common.unblock")}
             </Button>
           )}
         </View>

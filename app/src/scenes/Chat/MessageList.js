@@ -1,6 +1,6 @@
-import { FlashList } from "@shopify/flash-list";
 import { useEffect, useRef, useState } from "react";
 import { AccessibilityInfo } from "react-native";
+import LongList from "~/components/LongList";
 import { describeMessage, describePerson } from "~/i18n/chatWords";
 import { markRead } from "~/stores/conversations";
 import Bubble from "./Bubble";
@@ -77,7 +77,7 @@ export default function MessageList({
 
   return (
     <>
-      <FlashList
+      <LongList
         ref={list}
         testID="message-list"
         data={rows}

@@ -22,6 +22,11 @@ export default function MessageOptions({ row, onDismiss }) {
       title={formatDateTime(row.time)}
       testID="message-options"
       onDismiss={onDismiss}
+      footer={
+        <Button mode="text" onPress={onDismiss}>
+          {t("common.close")}
+        </Button>
+      }
     >
       {row.text !== "" && (
         <>
@@ -37,15 +42,12 @@ export default function MessageOptions({ row, onDismiss }) {
         <Button
           mode="outlined"
           danger
-          icon="delete-outline"
+          icon="trash-can-outline"
           onPress={() => discardEntry(row.entry.clientId).then(onDismiss)}
         >
           {t("common.discard")}
         </Button>
       )}
-      <Button mode="text" onPress={onDismiss}>
-        {t("common.close")}
-      </Button>
     </Sheet>
   );
 }

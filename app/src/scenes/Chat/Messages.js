@@ -1,9 +1,10 @@
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import PhotoViewer, { VIEWED } from "~/components/PhotoViewer";
 import MessageList from "./MessageList";
 import MessageOptions from "./MessageOptions";
-import PhotoViewer from "./PhotoViewer";
+import MessagePhoto from "./MessagePhoto";
 
 /** The list, opened at the unread mark or where the user left it, and what opens over it. */
 export default function Messages({ chat, history, isOnScreen }) {
@@ -36,10 +37,9 @@ export default function Messages({ chat, history, isOnScreen }) {
         />
       )}
       {photoRow && (
-        <PhotoViewer
-          row={current(photoRow)}
-          onDismiss={() => setPhotoRow(null)}
-        />
+        <PhotoViewer onDismiss={() => setPhotoRow(null)}>
+          <MessagePhoto row={current(photoRow)} {...VIEWED} />
+        </PhotoViewer>
       )}
       {optionsRow && (
         <MessageOptions

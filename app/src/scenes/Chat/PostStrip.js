@@ -7,8 +7,9 @@ import Notice from "~/components/Notice";
 import PostThumbnail from "~/components/PostThumbnail";
 import StatusBadge from "~/components/StatusBadge";
 import Touchable from "~/components/Touchable";
-import { describePet, describePost } from "~/i18n/chatWords";
-import { themedStyles } from "~/theme";
+import { describePost } from "~/i18n/chatWords";
+import { describePet } from "~/i18n/format";
+import { IN_A_BAR, themedStyles } from "~/theme";
 
 const TONES = {
   resolved: "success",
@@ -30,7 +31,7 @@ function Summary({ post, canOpen }) {
     <>
       <PostThumbnail post={post} size={42} />
       <View style={styles.words}>
-        <Text variant="labelMedium" numberOfLines={1}>
+        <Text variant="labelMedium" numberOfLines={1} {...IN_A_BAR}>
           {describePet(post)}
         </Text>
         <StatusBadge post={post} />

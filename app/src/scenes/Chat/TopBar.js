@@ -9,7 +9,7 @@ import IconButton from "~/components/IconButton";
 import { describePerson } from "~/i18n/chatWords";
 import { blockUser, useBlockedIds } from "~/stores/blocks";
 import { useIsTyping } from "~/stores/typing";
-import { themedStyles, useTheme } from "~/theme";
+import { IN_A_BAR, themedStyles, useTheme } from "~/theme";
 
 function Person({ user, channelId }) {
   const { t } = useTranslation();
@@ -23,12 +23,18 @@ function Person({ user, channelId }) {
           variant="titleMedium"
           role="heading"
           numberOfLines={1}
+          {...IN_A_BAR}
           style={styles.text}
         >
           {user.displayName}
         </Text>
         {isTyping && (
-          <Text variant="bodySmall" testID="typing" style={styles.text}>
+          <Text
+            variant="bodySmall"
+            testID="typing"
+            {...IN_A_BAR}
+            style={styles.text}
+          >
             {t("chat.typing")}
           </Text>
         )}

@@ -1,5 +1,4 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import { useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -7,6 +6,7 @@ import { useShallow } from "zustand/react/shallow";
 import Button from "~/components/Button";
 import EmptyState from "~/components/EmptyState";
 import Loading from "~/components/Loading";
+import LongList from "~/components/LongList";
 import Page from "~/components/Page";
 import NotificationOffer from "~/containers/NotificationOffer";
 import useMinute from "~/hooks/useMinute";
@@ -58,7 +58,7 @@ export default function Chats({ navigation }) {
 
   if (chats.length === 0) return <NoChats navigation={navigation} />;
   return (
-    <FlashList
+    <LongList
       data={chats}
       keyExtractor={({ key }) => key}
       renderItem={({ item }) => <ChatRow chat={item} now={now} />}

@@ -3,13 +3,9 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Text } from "react-native-paper";
 import Button from "~/components/Button";
-import Card from "~/components/Card";
-import FieldNote from "~/components/FieldNote";
 import Icon from "~/components/Icon";
-import Photo from "~/components/Photo";
-import StatusBadge from "~/components/StatusBadge";
-import Touchable from "~/components/Touchable";
-import { formatAge, formatArea } from "~/i18n/format";
+import PostRow from "~/containers/PostRow";
+import { formatAge } from "~/i18n/format";
 import { RADIUS, themedStyles } from "~/theme";
 
 export default function HiddenPost({ post, onRule }) {
@@ -18,20 +14,15 @@ export default function HiddenPost({ post, onRule }) {
   const navigation = useNavigation();
   const postId = post.id;
   return (
-    <Card testID="hidden-post" style={styles.card}>
-      <Touchable
-        role="button"
-        style={styles.summary}
-        onPress={() => navigation.navigate("PostDetail", { postId })}
-      >
-        <Photo isPrivate url={post.thumbnailUrl} style={styles.photo} />
-        <View style={styles.words}>
-          <StatusBadge post={post} />
-          <Text variant="titleSmall">{post.owner.displayName}</Text>
-          <FieldNote hint={formatArea(post.areaName)} />
-        </View>
-        <Icon name="chevron-right" />
-      </Touchable>
+    <PostRow
+      testID="hidden-post"
+      post={post}
+      style={styles.card}
+      onPress={() => navigation.navigate("PostDetail", { postId })}
+    >
+      <Text variant="titleSmall">
+        {t("post.postedBy")} {post.owner.displayName}
+      </Text>
       <Text variant="bodyMedium">{post.description}</Text>
       {post.reports.length > 0 && (
         <View style={styles.reports}>
@@ -54,7 +45,7 @@ export default function HiddenPost({ post, onRule }) {
             key={ruling}
             mode="outlined"
             danger={ruling === "remove"}
-            icon={ruling === "remove" ? "delete-outline" : "eye-outline"}
+            icon={ruling === "remove" ? "trash-can-outline" : "eye-outline"}
             style={styles.ruling}
             onPress={() => onRule({ postId, ruling })}
           >
@@ -62,14 +53,12 @@ export default function HiddenPost({ post, onRule }) {
           </Button>
         ))}
       </View>
-    </Card>
+    </PostRow>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
   card: { marginBottom: 12 },
-  summary: { flexDirection: "row", alignItems: "center", gap: 12 },
-  photo: { width: 72, height: 72, borderRadius: RADIUS },
   words: { flex: 1, gap: 2 },
   reports: {
     gap: 8,

@@ -1,5 +1,4 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -7,6 +6,7 @@ import Button from "~/components/Button";
 import ConfirmSheet from "~/components/ConfirmSheet";
 import EmptyState from "~/components/EmptyState";
 import Loading from "~/components/Loading";
+import LongList from "~/components/LongList";
 import Notice from "~/components/Notice";
 import { showToast } from "~/components/Toasts";
 import { describeError } from "~/i18n/format";
@@ -47,7 +47,7 @@ function Queue({ onRule }) {
     );
   }
   return (
-    <FlashList
+    <LongList
       data={posts}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <HiddenPost post={item} onRule={onRule} />}

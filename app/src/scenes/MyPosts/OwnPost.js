@@ -27,7 +27,7 @@ export default function OwnPost({ post, onOpen, onChangeStatus, onShare }) {
         <View testID="unread" style={styles.row}>
           <Icon name="chat" size={18} color={colors.primary} />
           <Text variant="labelLarge" style={styles.unread}>
-            {t("post.mine.unread", { count: unread })}
+            {t("chat.unread", { count: unread })}
           </Text>
         </View>
       )}

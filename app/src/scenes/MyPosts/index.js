@@ -1,5 +1,4 @@
 import { useFocusEffect } from "@react-navigation/native";
-import { FlashList } from "@shopify/flash-list";
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -8,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Button from "~/components/Button";
 import EmptyState from "~/components/EmptyState";
 import Loading from "~/components/Loading";
+import LongList from "~/components/LongList";
 import DraftList from "~/containers/DraftList";
 import { StatusSheet } from "~/containers/PostStatus";
 import ShareSheet from "~/containers/ShareSheet";
@@ -78,7 +78,7 @@ export default function MyPosts({ navigation }) {
 
   return (
     <View testID="my-posts" style={styles.page}>
-      <FlashList
+      <LongList
         data={items}
         renderItem={renderItem}
         keyExtractor={({ post, status }) => post?.id ?? status}

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { Divider, Text } from "react-native-paper";
 import Avatar from "~/components/Avatar";
 import Card from "~/components/Card";
+import useLargeText from "~/hooks/useLargeText";
 import { formatDate } from "~/i18n/format";
 import { themedStyles } from "~/theme";
 
@@ -29,6 +30,8 @@ function factsOf(post, t) {
 export default function About({ post }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  // Two to a row, and one under large text.
+  const width = useLargeText() ? "100%" : "50%";
   const label = (text) => (
     <Text variant="bodySmall" style={styles.label}>
       {text}
@@ -42,7 +45,7 @@ export default function About({ post }) {
       <Divider />
       <View style={styles.facts}>
         {factsOf(post, t).map(([name, value]) => (
-          <View key={name} accessible style={styles.fact}>
+          <View key={name} accessible style={[styles.fact, { width }]}>
             {label(name)}
             <Text variant="titleSmall">{value}</Text>
           </View>
@@ -74,7 +77,7 @@ export default function About({ post }) {
 
 const useStyles = themedStyles(({ colors }) => ({
   facts: { flexDirection: "row", flexWrap: "wrap", rowGap: 12 },
-  fact: { width: "50%", paddingRight: 8 },
+  fact: { paddingRight: 8 },
   label: { color: colors.onSurfaceVariant },
   group: { gap: 4 },
   traits: { flexDirection: "row", flexWrap: "wrap", gap: 6 },

@@ -1,14 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import Button from "~/components/Button";
 import Icon from "~/components/Icon";
 import Notice from "~/components/Notice";
 import Touchable from "~/components/Touchable";
 import { NextStepButton } from "~/containers/PostStatus";
+import useLargeText from "~/hooks/useLargeText";
 import { useConversations } from "~/stores/conversations";
-import { useTheme } from "~/theme";
+import { IN_A_BAR, useTheme } from "~/theme";
 
 function SideAction({ icon, danger, children, ...props }) {
   const { colors } = useTheme();
@@ -16,7 +17,7 @@ function SideAction({ icon, danger, children, ...props }) {
   return (
     <Touchable role="button" style={styles.side} {...props}>
       <Icon name={icon} color={color} />
-      <Text variant="labelMedium" maxFontSizeMultiplier={1.5} style={{ color }}>
+      <Text variant="labelMedium" {...IN_A_BAR} style={{ color }}>
         {children}
       </Text>
     </Touchable>
@@ -61,7 +62,7 @@ export function OwnerActions({ post, onOpen }) {
 function News({ post }) {
   const { t } = useTranslation();
   // In large text, the whole of it would leave no room for the post.
-  const isBrief = useWindowDimensions().fontScale > 1.3;
+  const isBrief = useLargeText();
   if (post.status === "open") return null;
   const news = post.status === "found" ? "located" : post.category;
   return (

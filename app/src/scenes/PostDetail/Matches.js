@@ -44,7 +44,7 @@ export default function Matches({ post, matches, failed, ref }) {
         >
           <Button
             mode="outlined"
-            icon="chat-outline"
+            icon="chat"
             onPress={() => navigation.navigate("Chat", { postId: match.id })}
           >
             {t("post.actions.message")}

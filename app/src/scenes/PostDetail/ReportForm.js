@@ -21,7 +21,7 @@ export default function ReportForm({ postId, form }) {
   );
   return (
     <>
-      <Text variant="bodyMedium">{t("post.report.meaning")}</Text>
+      <Text variant="bodyLarge">{t("post.report.meaning")}</Text>
       <View
         role="radiogroup"
         aria-label={t("post.report.reason")}

@@ -50,11 +50,13 @@ export default function ReportSheet({ postId, onDismiss }) {
       title={t("post.report.title")}
       // A stray tap outside must not lose a typed note; Cancel still closes.
       onDismiss={news || !note ? onDismiss : Keyboard.dismiss}
+      footer={
+        <Button mode={news ? "contained" : "text"} onPress={onDismiss}>
+          {t(news ? "common.close" : "common.cancel")}
+        </Button>
+      }
     >
       {news ? <Notice {...news} /> : <ReportForm postId={postId} form={form} />}
-      <Button mode={news ? "contained" : "text"} onPress={onDismiss}>
-        {t(news ? "common.close" : "common.cancel")}
-      </Button>
     </Sheet>
   );
 }

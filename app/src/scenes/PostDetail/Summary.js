@@ -5,7 +5,7 @@ import Card from "~/components/Card";
 import Icon from "~/components/Icon";
 import StatusBadge from "~/components/StatusBadge";
 import useMinute from "~/hooks/useMinute";
-import { formatAge, formatArea } from "~/i18n/format";
+import { describePet, formatAge, formatArea } from "~/i18n/format";
 import { themedStyles } from "~/theme";
 
 export default function Summary({ post }) {
@@ -21,7 +21,7 @@ export default function Summary({ post }) {
         </Text>
       </View>
       <Text variant="headlineSmall" role="heading">
-        {[t(`species.${post.species}`), post.breed].filter(Boolean).join(" · ")}
+        {describePet(post)}
       </Text>
       {post.areaName && (
         <View style={styles.area}>

@@ -19,7 +19,7 @@ export default function DateField({ label }) {
         <Chip
           key={name}
           role="radio"
-          label={t(`form.details.${name}`)}
+          label={t(`common.${name}`)}
           selected={date === value}
           onPress={() => choose(date)}
         />

@@ -1,4 +1,4 @@
-import { REGULAR, TOUCH_TARGET, useTheme } from "~/theme";
+import { RADIUS, REGULAR, TOUCH_TARGET, useTheme } from "~/theme";
 
 export default function DatePicker({ label, value, latest, onChange }) {
   const { colors, dark } = useTheme();
@@ -16,7 +16,7 @@ export default function DatePicker({ label, value, latest, onChange }) {
         minHeight: TOUCH_TARGET,
         padding: "0 8px",
         border: `1px solid ${colors.outline}`,
-        borderRadius: 8,
+        borderRadius: RADIUS,
         fontSize: 14,
         color: colors.onSurface,
         background: colors.surface,

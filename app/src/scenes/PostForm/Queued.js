@@ -74,7 +74,7 @@ export default function Queued({ draft, onLeave }) {
       <View style={styles.row}>
         <Button
           mode="text"
-          icon={isRefused ? "refresh" : "pencil"}
+          icon={isRefused ? "refresh" : "pencil-outline"}
           onPress={isRefused ? () => retryEntry(draft.id) : change}
         >
           {t(isRefused ? "common.retry" : "form.queued.change")}

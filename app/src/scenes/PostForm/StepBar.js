@@ -2,7 +2,7 @@ import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, View } from "react-native";
 import { Text } from "react-native-paper";
-import { themedStyles } from "~/theme";
+import { IN_A_BAR, themedStyles } from "~/theme";
 
 export default function StepBar({ step, steps }) {
   const { t } = useTranslation();
@@ -14,7 +14,12 @@ export default function StepBar({ step, steps }) {
       {Array.from({ length: steps }, (_, index) => (
         <View key={index} style={[styles.part, index <= step && styles.done]} />
       ))}
-      <Text variant="labelMedium" testID="form-step" style={styles.text}>
+      <Text
+        variant="labelMedium"
+        testID="form-step"
+        {...IN_A_BAR}
+        style={styles.text}
+      >
         {text}
       </Text>
     </View>

@@ -15,7 +15,20 @@ export default function NameSheet({ name, onDismiss }) {
     (values) => changeProfile(values).then(onDismiss),
   );
   return (
-    <Sheet title={t("profile.editName")} onDismiss={onDismiss}>
+    <Sheet
+      title={t("profile.editName")}
+      onDismiss={onDismiss}
+      footer={
+        <>
+          <Button loading={busy} onPress={submit}>
+            {t("common.save")}
+          </Button>
+          <Button mode="text" onPress={onDismiss}>
+            {t("common.cancel")}
+          </Button>
+        </>
+      }
+    >
       <TextField
         control={control}
         name="displayName"
@@ -25,12 +38,6 @@ export default function NameSheet({ name, onDismiss }) {
         autoFocus
         onSubmitEditing={submit}
       />
-      <Button loading={busy} onPress={submit}>
-        {t("common.save")}
-      </Button>
-      <Button mode="text" onPress={onDismiss}>
-        {t("common.cancel")}
-      </Button>
     </Sheet>
   );
 }

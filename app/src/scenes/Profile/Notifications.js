@@ -78,7 +78,7 @@ export default function Notifications({ user }) {
       )}
       {permission === "blocked" && openSystemSettings && (
         <Button mode="outlined" icon="cog-outline" onPress={openSystemSettings}>
-          {t("profile.notifications.openSettings")}
+          {t("common.openSettings")}
         </Button>
       )}
       <Notice text={t("profile.notifications.closedApp")} />

@@ -1,28 +1,31 @@
-import { Pressable, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Switch, Text } from "react-native-paper";
 import FieldNote from "~/components/FieldNote";
-import { TOUCH_TARGET } from "~/theme";
+import Touchable from "~/components/Touchable";
 
+/** The whole row is the control: the switch alone is too small for a thumb. */
 export default function SwitchRow({ label, hint, problem, value, onChange }) {
   return (
-    <View style={styles.row}>
-      {/* The words widen the switch's target. Keyboards and screen readers use the switch. */}
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        style={styles.words}
-        onPress={() => onChange(!value)}
-      >
+    <Touchable
+      role="switch"
+      aria-checked={value}
+      style={styles.row}
+      onPress={() => onChange(!value)}
+    >
+      <View style={styles.words}>
         <Text variant="bodyLarge">{label}</Text>
         <FieldNote error={problem} />
         <FieldNote hint={hint} />
-      </Pressable>
-      <Switch aria-label={label} value={value} onValueChange={onChange} />
-    </View>
+      </View>
+      <View aria-hidden inert style={styles.picture}>
+        <Switch value={value} />
+      </View>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center" },
-  words: { flex: 1, minHeight: TOUCH_TARGET, paddingRight: 12 },
+  row: { flexDirection: "row", alignItems: "center", gap: 12 },
+  words: { flex: 1 },
+  picture: { pointerEvents: "none" },
 });

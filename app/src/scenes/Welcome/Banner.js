@@ -5,24 +5,29 @@ import { Text } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themedStyles } from "~/theme";
 
-export default function Banner() {
+/** `isBrief` leaves a small screen to the step that is under way, and its keyboard. */
+export default function Banner({ isBrief }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.banner, { paddingTop: 32 + insets.top }]}>
-      <Image
-        source={require("../../../assets/icon.png")}
-        accessibilityLabel=""
-        accessibilityIgnoresInvertColors
-        style={styles.logo}
-      />
+      {!isBrief && (
+        <Image
+          source={require("../../../assets/icon.png")}
+          accessibilityLabel=""
+          accessibilityIgnoresInvertColors
+          style={styles.logo}
+        />
+      )}
       <Text variant="headlineMedium" role="heading" style={styles.text}>
         {t("common.appName")}
       </Text>
-      <Text variant="bodyLarge" style={styles.text}>
-        {t("welcome.tagline")}
-      </Text>
+      {!isBrief && (
+        <Text variant="bodyLarge" style={styles.text}>
+          {t("welcome.tagline")}
+        </Text>
+      )}
     </View>
   );
 }

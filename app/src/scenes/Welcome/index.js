@@ -42,7 +42,7 @@ export default function Welcome() {
 
   return (
     <Page contentStyle={styles.page}>
-      <Banner />
+      <Banner isBrief={codeSent || phase === "signedIn"} />
       <Card style={styles.card}>
         {expired && <Notice tone="warning" text={t("welcome.expired")} />}
         {step()}

@@ -3,8 +3,6 @@ export default {
   deletedUser: "Deleted user",
   photo: "Photo",
   photoGone: "This photo was deleted",
-  today: "Today",
-  yesterday: "Yesterday",
   you: "You",
   typing: "typing…",
   unread_one: "{{count}} unread message",
@@ -65,7 +63,8 @@ export default {
     read: "Read",
     failed: "Not sent",
   },
-  limited: "You have reached the limit for now. This goes by itself: {{when}}.",
+  limited:
+    "You have reached the limit for now. This will be sent after {{when}}.",
   uploading: "Sending the photo",
   message: {
     hint: "Shows options, such as Copy",
@@ -92,7 +91,6 @@ export default {
     title: "Block {{name}}?",
     text: "Neither of you will be able to send messages, and you will not see this person's posts or chats. You can undo this in Profile.",
     confirm: "Block",
-    undo: "Unblock",
   },
   notify: {
     channels: { message: "New messages", nearby: "New posts near me" },

@@ -10,6 +10,10 @@ export default {
   loading: "Loading",
   offline: "Offline",
   justNow: "just now",
+  today: "Today",
+  yesterday: "Yesterday",
+  openSettings: "Open settings",
+  unblock: "Unblock",
   signOut: "Sign out",
   tabs: {
     Map: "Map",

@@ -6,8 +6,8 @@ export default {
   publish: "Publish",
   resumed: "Your draft is back as you left it.",
   startOver: "Start over",
-  draftKept: "Not published yet. Your draft waits in My posts.",
-  editKept: "Your changes are not saved yet. They wait in My posts.",
+  draftKept: "Not published yet. Your draft is in My posts.",
+  editKept: "Your changes are not saved yet. They are in My posts.",
   dateAhead: "Its date is in the future. Check this phone's clock.",
   notSaved: "This phone could not save the draft. Free some space.",
   notPublished: "Not published yet",
@@ -25,7 +25,6 @@ export default {
     add: "Add a photo",
     gallery: "Choose from the gallery",
     camera: "Take a photo",
-    openSettings: "Open settings",
     numbered: "Photo {{number}}",
     remove: "Remove photo {{number}}",
     cover: "Cover",
@@ -37,15 +36,13 @@ export default {
     description: "Description",
     lostExample: "Name, markings, where and how it got away…",
     foundExample: "Markings, where you found it, where it is now…",
-    adoptionExample: "Age, temper, health, the home it needs…",
+    adoptionExample: "Age, temperament, health, the home it needs…",
     privacy:
       "Anyone with the link can read this. Leave your phone number out: the chat is safer.",
     size: "Size",
     sex: "Sex",
     lostDate: "Last seen on",
     foundDate: "Found on",
-    today: "Today",
-    yesterday: "Yesterday",
     optional: "More details (optional)",
     breed: "Breed",
     color: "Colour",
@@ -83,7 +80,7 @@ export default {
     future: "Choose today or an earlier day.",
   },
   postState: {
-    unfinished: "Unfinished. Tap to go on.",
+    unfinished: "Unfinished. Tap to continue.",
     sending: "Publishing…",
     offline: "Saved on this phone. It will publish when you are back online.",
     limited:
@@ -91,7 +88,7 @@ export default {
     refused: "Could not publish. {{reason}}",
   },
   editState: {
-    unfinished: "Changes not saved. Tap to go on.",
+    unfinished: "Changes not saved. Tap to continue.",
     sending: "Saving your changes…",
     offline: "Your changes will be sent when you are back online.",
     limited:

@@ -21,6 +21,7 @@ export default {
     one: "Photo {{number}} of {{total}}",
     previous: "Previous photo",
     next: "Next photo",
+    enlarge: "Enlarge photo {{number}}",
   },
   gone: "This post is no longer available. It may have been deleted, or hidden for review.",
   openMap: "Open the map",
@@ -159,14 +160,14 @@ export default {
     lost: {
       link_one: "{{count}} pet found nearby may be yours",
       link_other: "{{count}} pets found nearby: is one yours?",
-      title: "Found near you",
+      title: "Found nearby",
       some: "Found within {{km}} km, around or after the day your pet went missing.",
       none: "No match within {{km}} km so far. Pets that people find will show here.",
     },
     found: {
       link_one: "{{count}} pet lost nearby may be this one",
       link_other: "{{count}} pets lost nearby: is this one of them?",
-      title: "Lost near you",
+      title: "Lost nearby",
       some: "Lost within {{km}} km, around or before the day you found this pet.",
       none: "No match within {{km}} km so far. Alerts from owners will show here.",
     },
@@ -177,7 +178,7 @@ export default {
   share: {
     title: "Share this post",
     meaning:
-      "The link opens a public page with the photos and the description, without the pin or the name of who posted.",
+      "The link opens a public page with the photos and the description, without the pin or the poster's name.",
     message: "{{status}}: {{species}}, {{area}}\n{{link}}",
     link: "Share the link",
     copy: "Copy the link",
@@ -212,7 +213,5 @@ export default {
     create: "Create an alert",
     notLoaded:
       "Your posts could not be loaded. They will show once there is a connection.",
-    unread_one: "{{count}} unread message",
-    unread_other: "{{count}} unread messages",
   },
 };

@@ -3,7 +3,7 @@ export default {
   editName: "Edit name",
   changePhoto: "Change photo",
   removePhoto: "Remove photo",
-  waiting: "Saved on this device. It is sent when the connection returns.",
+  waiting: "Saved on this phone. It will be sent when you are back online.",
   refused: "A change was not saved",
   distance: {
     title: "Default distance: {{distance}}",
@@ -17,7 +17,6 @@ export default {
     nearbyHint: "Up to {{max}} a day, around your alert area.",
     disabled: "Disabled in system",
     allow: "Allow notifications",
-    openSettings: "Open system settings",
     closedApp:
       "Notifications arrive only while the app is running. They cannot wake a closed app.",
   },
@@ -33,8 +32,7 @@ export default {
   blocked: {
     title: "Blocked users",
     empty:
-      "You have blocked nobody. To block someone, open your chat with them.",
-    unblock: "Unblock",
+      "You have not blocked anyone. To block someone, open your chat with them.",
     unblockName: "Unblock {{name}}",
     unblocked: "{{name}} is unblocked.",
   },
@@ -43,7 +41,7 @@ export default {
     download: "Download my data",
     unsentTitle: "Sign out and lose what is unsent?",
     unsentText:
-      "A draft, a message or a change has not reached the server yet. Signing out deletes it from this device.",
+      "A draft, a message or a change has not reached the server yet. Signing out deletes it from this phone.",
     signOutAnyway: "Sign out anyway",
     delete: "Delete my account",
     deleteTitle: "Delete your account?",

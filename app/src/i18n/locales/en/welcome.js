@@ -3,7 +3,7 @@ export default {
   expired:
     "Your session has ended. Sign in again: drafts and unsent messages are kept.",
   email: "E-mail",
-  emailHint: "We send you a code. No password needed.",
+  emailHint: "We will send you a code. No password needed.",
   emailInvalid: "Enter an e-mail address, like name@example.com.",
   sendCode: "Send me a code",
   or: "or",

@@ -3,8 +3,6 @@ export default {
   deletedUser: "Usuário excluído",
   photo: "Foto",
   photoGone: "Esta foto foi excluída",
-  today: "Hoje",
-  yesterday: "Ontem",
   you: "Você",
   typing: "digitando…",
   unread_one: "{{count}} mensagem não lida",
@@ -29,15 +27,15 @@ export default {
     deleted: "Esta publicação foi excluída.",
   },
   closed: {
-    removed: "Esta conversa é somente para leitura.",
+    removed: "Esta conversa não aceita novas mensagens.",
     deletedUser:
-      "Esta pessoa excluiu a conta. A conversa é somente para leitura.",
+      "Esta pessoa excluiu a conta. Não dá mais para enviar mensagens.",
     blocked: "Você bloqueou {{name}}. Nenhum dos dois pode enviar mensagens.",
   },
   notFound: "Esta conversa não está disponível.",
   toChats: "Ir para Conversas",
   safety:
-    "Só vocês dois veem esta conversa. Marque em local público e nunca pague adiantado nem informe códigos.",
+    "Só vocês dois veem esta conversa. Combine encontros em local público. Nunca pague adiantado nem informe códigos.",
   openers: {
     title: "Não sabe como começar?",
     lost: {
@@ -67,7 +65,8 @@ export default {
     read: "Lida",
     failed: "Não enviada",
   },
-  limited: "Você atingiu o limite por ora. O envio será automático: {{when}}.",
+  limited:
+    "Você atingiu o limite por enquanto. A mensagem será enviada depois de {{when}}.",
   uploading: "Enviando a foto",
   message: {
     hint: "Mostra opções, como Copiar",
@@ -95,7 +94,6 @@ export default {
     title: "Bloquear {{name}}?",
     text: "Nenhum dos dois poderá enviar mensagens, e você não verá as publicações nem as conversas dessa pessoa. Dá para desfazer no Perfil.",
     confirm: "Bloquear",
-    undo: "Desbloquear",
   },
   notify: {
     channels: {

@@ -10,7 +10,11 @@ export default {
   loading: "Carregando",
   offline: "Offline",
   justNow: "agora",
-  signOut: "Sair",
+  today: "Hoje",
+  yesterday: "Ontem",
+  openSettings: "Abrir configurações",
+  unblock: "Desbloquear",
+  signOut: "Sair da conta",
   tabs: {
     Map: "Mapa",
     List: "Lista",

@@ -1,14 +1,15 @@
 export default {
   offline: "Sem conexão. Verifique o sinal e tente de novo.",
   unexpected: "Algo deu errado. Tente de novo.",
-  invalid_input: "O servidor não aceitou. Confira o que você preencheu.",
+  invalid_input:
+    "O servidor não aceitou os dados. Confira o que você preencheu.",
   unauthorized: "Entre de novo para continuar.",
   display_name_required: "Escolha primeiro um nome de exibição.",
-  not_found: "Isto não está mais disponível.",
-  payload_too_large: "Isto é grande demais para enviar.",
+  not_found: "Este conteúdo não está mais disponível.",
+  payload_too_large: "O conteúdo é grande demais para enviar.",
   unsupported_media_type: "Este tipo de arquivo não pode ser enviado.",
   rate_limited:
-    "Você atingiu o limite por enquanto. Tente de novo após {{when}}.",
+    "Você atingiu o limite por enquanto. Tente de novo depois de {{when}}.",
   server_error: "O servidor está com um problema. Tente de novo em instantes.",
   database_unavailable:
     "O servidor está indisponível. Tente de novo em instantes.",
@@ -17,7 +18,8 @@ export default {
   server_storage_full: "O servidor está sem espaço. Tente de novo mais tarde.",
   wrong_code: "Este código está errado ou expirou.",
   bad_google_token: "O Google não confirmou este acesso.",
-  google_unavailable: "O Google está fora de alcance. Entre com o seu e-mail.",
+  google_unavailable:
+    "Não foi possível conectar ao Google. Entre com o seu e-mail.",
   account_suspended: "Esta conta está suspensa.",
   mail_unavailable:
     "Não conseguimos enviar o e-mail. Tente de novo em instantes.",
@@ -35,22 +37,23 @@ export default {
   photo_missing:
     "Uma foto não está mais neste celular. Remova-a e adicione de novo.",
   storage_full: "Não há espaço para guardar a foto. Libere espaço.",
-  camera_denied: "A câmera não foi permitida. Tente de novo ou use a galeria.",
+  camera_denied:
+    "O acesso à câmera foi negado. Tente de novo ou use a galeria.",
   camera_blocked:
-    "A câmera está desativada para este app nos ajustes do sistema. A galeria continua funcionando.",
+    "A câmera está desativada para este app nas configurações do sistema. A galeria continua funcionando.",
   camera_unavailable: "A câmera não abriu. A galeria continua funcionando.",
-  not_owner: "Só quem publicou pode fazer isto.",
-  not_moderator: "Só a moderação pode fazer isto.",
-  own_post: "Você não pode fazer isto na sua própria publicação.",
+  not_owner: "Só quem publicou pode fazer isso.",
+  not_moderator: "Só a moderação pode fazer isso.",
+  own_post: "Você não pode fazer isso na sua própria publicação.",
   status_conflict: "O status já foi alterado em outro aparelho.",
   move_not_allowed: "A publicação não pode passar para esse status.",
   reopen_used: "Uma publicação só pode ser reaberta uma vez.",
   reopen_expired: "Os 30 dias para reabrir já passaram.",
   category_locked: "A categoria só muda enquanto a publicação está aberta.",
   post_removed: "A moderação removeu esta publicação.",
-  post_not_hidden: "Esta publicação não aguarda mais revisão.",
+  post_not_hidden: "Esta publicação não aguarda mais análise.",
   already_reported: "Você já denunciou esta publicação.",
   blocked: "Você e esta pessoa não podem trocar mensagens.",
   post_resolved: "Esta publicação foi resolvida e não aceita novas conversas.",
-  chat_read_only: "Esta conversa é somente para leitura.",
+  chat_read_only: "Esta conversa não aceita novas mensagens.",
 };

@@ -21,6 +21,7 @@ export default {
     one: "Foto {{number}} de {{total}}",
     previous: "Foto anterior",
     next: "Próxima foto",
+    enlarge: "Ampliar a foto {{number}}",
   },
   gone: "Esta publicação não está mais disponível. Ela pode ter sido excluída ou ocultada para análise.",
   openMap: "Abrir o mapa",
@@ -59,16 +60,16 @@ export default {
   hidden: {
     title: "Oculta, aguardando análise",
     owner:
-      "Várias pessoas denunciaram esta publicação, e ninguém mais a vê até que um moderador a analise. Você ainda pode editá-la, e suas conversas continuam.",
+      "Várias pessoas denunciaram esta publicação, e ninguém mais a vê até a análise da moderação. Você ainda pode editá-la, e suas conversas continuam.",
     moderator:
-      "Várias pessoas denunciaram esta publicação. Só quem publicou e os moderadores a veem.",
+      "Várias pessoas denunciaram esta publicação. Só quem publicou e a moderação podem vê-la.",
   },
   removed: {
     title: "Removida",
     owner:
-      "Um moderador removeu esta publicação. Ninguém mais a vê, e só é possível excluí-la.",
+      "A moderação removeu esta publicação. Ninguém mais a vê, e só é possível excluí-la.",
     moderator:
-      "Um moderador removeu esta publicação. Só quem publicou e os moderadores a veem.",
+      "A moderação removeu esta publicação. Só quem publicou e a moderação podem vê-la.",
   },
   progress: {
     title: "Status",
@@ -80,21 +81,21 @@ export default {
       action: "Marcar como Encontrado",
       question: "Seu pet foi localizado?",
       meaning:
-        "Para quando você sabe onde seu pet está, mas ele ainda não voltou. Quem está ajudando fica sabendo que pode parar de procurar.",
+        "Use quando você já sabe onde seu pet está, mas ele ainda não voltou. Quem está ajudando fica sabendo que pode parar de procurar.",
       confirm: "Sim, pet localizado",
     },
     backHome: {
       action: "Marcar como Resolvido",
       question: "Seu pet voltou para casa?",
       meaning:
-        "Para quando seu pet já está em casa, ou a busca terminou por outro motivo.",
+        "Use quando seu pet já está em casa, ou a busca terminou por outro motivo.",
       confirm: "Resolver o alerta",
     },
     ownerFound: {
       action: "Marcar como Resolvido",
       question: "Você encontrou o tutor?",
       meaning:
-        "Para quando o pet voltou para o tutor, ou está seguro em outro lugar.",
+        "Use quando o pet voltou para o tutor, ou está seguro em outro lugar.",
       confirm: "Resolver o alerta",
     },
     adopted: {
@@ -116,7 +117,7 @@ export default {
     staysOnMap: "A publicação continua no mapa, como “{{status}}”.",
     leavesMap: "A publicação sai do mapa e da lista.",
     returnsToMap: "A publicação volta ao mapa como “{{status}}”.",
-    staysHidden: "A publicação continua oculta até a análise de um moderador.",
+    staysHidden: "A publicação continua oculta até a análise da moderação.",
     chatsGoOn: "Suas conversas continuam, mas ninguém inicia uma nova.",
     noWayBack: "Não dá para desfazer: o próximo passo é Resolvido.",
     canReopen: "Você pode reabrir uma vez, em até 30 dias.",
@@ -161,16 +162,16 @@ export default {
     lost: {
       link_one: "{{count}} pet encontrado por perto pode ser o seu",
       link_other: "{{count}} pets encontrados por perto: algum é o seu?",
-      title: "Encontrados perto de você",
-      some: "Encontrados a até {{km}} km, por volta do dia em que seu pet sumiu ou depois.",
-      none: "Nada a até {{km}} km por enquanto. Os pets que alguém encontrar aparecem aqui.",
+      title: "Encontrados por perto",
+      some: "Encontrados num raio de {{km}} km, por volta do dia em que seu pet sumiu ou depois.",
+      none: "Nada num raio de {{km}} km por enquanto. Os pets que alguém encontrar aparecem aqui.",
     },
     found: {
       link_one: "{{count}} pet perdido por perto pode ser este",
       link_other: "{{count}} pets perdidos por perto: este é um deles?",
-      title: "Perdidos perto de você",
-      some: "Perdidos a até {{km}} km, por volta do dia em que você encontrou este pet ou antes.",
-      none: "Nada a até {{km}} km por enquanto. Os alertas dos tutores aparecem aqui.",
+      title: "Perdidos por perto",
+      some: "Perdidos num raio de {{km}} km, por volta do dia em que você encontrou este pet ou antes.",
+      none: "Nada num raio de {{km}} km por enquanto. Os alertas dos tutores aparecem aqui.",
     },
     failed:
       "Não foi possível buscar. Os resultados aparecem assim que houver conexão.",
@@ -194,9 +195,9 @@ export default {
     reason: "Motivo",
     reasons: {
       scam: "Golpe",
-      suspicious: "Suspeita",
-      inappropriate: "Imprópria",
-      other: "Outro",
+      suspicious: "Publicação suspeita",
+      inappropriate: "Conteúdo impróprio",
+      other: "Outro motivo",
     },
     chooseReason: "Escolha um motivo.",
     note: "Observação (opcional)",
@@ -214,11 +215,9 @@ export default {
       resolved: "Resolvidas",
     },
     empty:
-      "Você ainda não publicou nada. Perdeu um pet, encontrou um, ou tem um para adoção?",
+      "Você ainda não publicou nada. Perdeu um pet, encontrou um ou tem um para adoção?",
     create: "Criar um alerta",
     notLoaded:
       "Não foi possível carregar suas publicações. Elas aparecem assim que houver conexão.",
-    unread_one: "{{count}} mensagem não lida",
-    unread_other: "{{count}} mensagens não lidas",
   },
 };

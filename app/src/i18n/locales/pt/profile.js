@@ -3,28 +3,28 @@ export default {
   editName: "Editar nome",
   changePhoto: "Trocar foto",
   removePhoto: "Remover foto",
-  waiting: "Salvo neste aparelho. Será enviado quando a conexão voltar.",
+  waiting: "Salvo neste celular. Será enviado quando a conexão voltar.",
   refused: "Uma alteração não foi salva",
   distance: {
     title: "Distância padrão: {{distance}}",
-    hint: "O mapa começa nesta distância, e os avisos de pets próximos vão até ela.",
+    hint: "Vale para a busca inicial no mapa e para os avisos de pets por perto.",
   },
   notifications: {
     title: "Notificações",
     messages: "Nova mensagem",
-    messagesHint: "Se ficar cinco minutos sem leitura, chega também um e-mail.",
+    messagesHint:
+      "Se você não ler em cinco minutos, avisamos também por e-mail.",
     nearby: "Nova publicação perto de mim",
     nearbyHint: "Até {{max}} por dia, em volta da sua área de alerta.",
     disabled: "Desativado no sistema",
     allow: "Permitir notificações",
-    openSettings: "Abrir ajustes do sistema",
     closedApp:
-      "As notificações só chegam com o app em execução. Elas não acordam um app fechado.",
+      "As notificações só chegam enquanto o app está em execução. Com o app fechado, você não as recebe.",
   },
   alertArea: {
     title: "Área de alerta",
     notSet: "Não definida",
-    hint: "Você recebe avisos de publicações a até {{distance}} deste ponto. Só você o vê, e ele não acompanha você.",
+    hint: "Você recebe avisos de publicações num raio de {{distance}} deste ponto. Ele é fixo, e só você o vê.",
     save: "Salvar área de alerta",
     saveAndTurnOn: "Salvar e ativar avisos",
     remove: "Remover e desativar avisos",
@@ -34,7 +34,6 @@ export default {
     title: "Usuários bloqueados",
     empty:
       "Você não bloqueou ninguém. Para bloquear alguém, abra a conversa com a pessoa.",
-    unblock: "Desbloquear",
     unblockName: "Desbloquear {{name}}",
     unblocked: "Você desbloqueou {{name}}.",
   },
@@ -43,7 +42,7 @@ export default {
     download: "Baixar meus dados",
     unsentTitle: "Sair e perder o que não foi enviado?",
     unsentText:
-      "Um rascunho, uma mensagem ou uma alteração ainda não chegou ao servidor. Ao sair, isso é apagado deste aparelho.",
+      "Um rascunho, uma mensagem ou uma alteração ainda não chegou ao servidor. Ao sair, isso é apagado deste celular.",
     signOutAnyway: "Sair mesmo assim",
     delete: "Excluir minha conta",
     deleteTitle: "Excluir a sua conta?",
@@ -56,7 +55,7 @@ export default {
     "Nomes de lugares do GeoNames (geonames.org), sob a licença CC BY 4.0. Litorais e fronteiras do Natural Earth.",
   moderation: {
     title: "Fila de moderação",
-    empty: "Nenhuma publicação aguarda revisão.",
+    empty: "Nenhuma publicação aguarda análise.",
     checkAgain: "Verificar de novo",
     restore: {
       action: "Restaurar",
@@ -67,7 +66,7 @@ export default {
     remove: {
       action: "Remover",
       title: "Remover esta publicação?",
-      text: "Ela fica fora do mapa, e as conversas ficam só para leitura. Não dá para desfazer.",
+      text: "Ela fica fora do mapa, e as conversas não aceitam novas mensagens. Não dá para desfazer.",
       done: "Publicação removida.",
     },
   },

@@ -3,14 +3,14 @@ export default {
   expired:
     "Sua sessão terminou. Entre de novo: rascunhos e mensagens não enviadas estão guardados.",
   email: "E-mail",
-  emailHint: "Enviamos um código. Não precisa de senha.",
+  emailHint: "Vamos enviar um código. Não precisa de senha.",
   emailInvalid: "Digite um e-mail, como nome@exemplo.com.",
   sendCode: "Receber um código",
   or: "ou",
   google: "Entrar com o Google",
   googleFailed:
     "Não foi possível entrar com o Google. Tente de novo ou use o seu e-mail.",
-  codeTitle: "Veja o seu e-mail",
+  codeTitle: "Confira seu e-mail",
   codeSent:
     "Enviamos um código de seis dígitos para {{email}}. Ele vale por dez minutos.",
   standIn: "Este é um servidor de teste: o código é 000000.",
@@ -20,7 +20,7 @@ export default {
   resend: "Enviar um novo código",
   resent: "Um novo código está a caminho. O anterior não vale mais.",
   changeEmail: "Usar outro e-mail",
-  nameTitle: "Como você quer ser chamado?",
+  nameTitle: "Como podemos chamar você?",
   nameHint: "Aparece nas suas publicações e conversas. O primeiro nome basta.",
   name: "Nome de exibição",
 };

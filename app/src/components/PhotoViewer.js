@@ -2,11 +2,18 @@ import { useTranslation } from "react-i18next";
 import { Modal, StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import IconButton from "~/components/IconButton";
-import Zoomable from "~/components/Zoomable";
-import MessagePhoto from "./MessagePhoto";
+import IconButton from "./IconButton";
+import Zoomable from "./Zoomable";
 
-export default function PhotoViewer({ row, onDismiss }) {
+/** The props for a photo that fills the viewer. */
+export const VIEWED = {
+  contentFit: "contain",
+  allowDownscaling: false,
+  draggable: false,
+};
+
+/** Shows its children on the whole screen, where they can be enlarged. */
+export default function PhotoViewer({ onDismiss, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
@@ -18,14 +25,7 @@ export default function PhotoViewer({ row, onDismiss }) {
     >
       {/* On Android a modal is a window of its own, outside the app's gesture root. */}
       <GestureHandlerRootView testID="photo-viewer" style={styles.viewer}>
-        <Zoomable>
-          <MessagePhoto
-            row={row}
-            contentFit="contain"
-            allowDownscaling={false}
-            draggable={false}
-          />
-        </Zoomable>
+        <Zoomable>{children}</Zoomable>
         <IconButton
           icon="close"
           label={t("common.close")}

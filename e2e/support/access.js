@@ -1,0 +1,64 @@
+import AxeBuilder from "@axe-core/playwright";
+import { expect } from "@playwright/test";
+
+const TOUCH_TARGET = 44;
+const CONTROLS =
+  "button, a[href], input, textarea, [role=button], [role=checkbox], [role=radio], [role=switch], [role=tab]";
+const GROUNDS = { light: "rgb(240, 244, 248)", dark: "rgb(18, 18, 18)" };
+
+async function seriousFaults(axe) {
+  const { violations } = await axe.setLegacyMode().analyze();
+  return violations
+    .filter(({ impact }) => impact === "serious" || impact === "critical")
+    .map(
+      ({ id, nodes }) => `${id}: ${nodes.map((node) => node.html).join("\n")}`,
+    );
+}
+
+const smallControls = (page) =>
+  page.locator(CONTROLS).evaluateAll(
+    (controls, least) =>
+      controls
+        .filter(
+          (one) =>
+            one.checkVisibility({ visibilityProperty: true }) &&
+            !one.closest("[inert]"),
+        )
+        .filter((one) => Math.min(one.offsetWidth, one.offsetHeight) < least)
+        .map((one) => one.outerHTML),
+    TOUCH_TARGET,
+  );
+
+async function switchTo(page, colorScheme) {
+  await page.emulateMedia({ colorScheme });
+  await page.waitForFunction(
+    (ground) =>
+      [...document.querySelectorAll("#root div")].some(
+        (view) => getComputedStyle(view).backgroundColor === ground,
+      ),
+    GROUNDS[colorScheme],
+  );
+}
+
+/** What is on screen passes axe, in light and in dark, and each control fits a thumb. */
+export async function expectAccessible(page) {
+  expect(await seriousFaults(new AxeBuilder({ page }))).toEqual([]);
+  expect(await smallControls(page)).toEqual([]);
+  await switchTo(page, "dark");
+  expect(
+    await seriousFaults(new AxeBuilder({ page }).withRules("color-contrast")),
+  ).toEqual([]);
+  await switchTo(page, "light");
+}
+
+/** Doubles the app's text, as a phone's setting does. The tabs' labels keep their size there too. */
+export function doubleText(page) {
+  const rules = ["font-size", "line-height"].flatMap((property) =>
+    Array.from(
+      { length: 40 },
+      (_, size) =>
+        `[style*="OpenSans"][style*="${property}: ${size}px"]:not([role=tablist] *) { ${property}: ${2 * size}px !important }`,
+    ),
+  );
+  return page.addStyleTag({ content: rules.join("\n") });
+}
