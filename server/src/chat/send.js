@@ -50,7 +50,8 @@ const loadStandings = (trx, sends, now) =>
       recentMessages(trx, sql.ref("me.id"), now)
         .select(sql`count(*)`.as("count"))
         .as("recentCount"),
-      sql`exists (select 1 from messages
+      // Not `exists`, which PostgreSQL may answer by hashing every message.
+      sql`(select 1 from messages
         where "senderId" = me.id and "clientId" = event."clientId"
       )`.as("repeated"),
     ])

@@ -13,8 +13,11 @@ export function asTable(db, objects, columns) {
   const list = names.map(
     (name, at) => `cast(value ->> ${at} as ${columns[name]}) as "${name}"`,
   );
-  const source = isPostgres(db) ? "jsonb_array_elements" : "jsonb_each";
-  return sql`(select ${sql.raw(list.join(", "))} from ${sql.raw(source)}(${json}))`;
+  // Without the limit PostgreSQL plans for 100 rows, and reads whole tables to join a few.
+  const source = isPostgres(db)
+    ? sql`jsonb_array_elements(${json}) limit ${objects.length}`
+    : sql`jsonb_each(${json})`;
+  return sql`(select ${sql.raw(list.join(", "))} from ${source})`;
 }
 
 /** Ids as the right side of an `in`. */
