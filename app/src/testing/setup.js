@@ -70,3 +70,6 @@ afterEach(async () => {
   await cleanupAsync();
   require("~/storage/account").closeAccount();
 });
+
+// Under Jest, each upload's connection stays open, which would keep the worker from exiting.
+afterAll(() => require("node:http").globalAgent.destroy());
