@@ -1,3 +1,4 @@
+import { MAX_PINS } from "@lost-pet-map/core";
 import { jpeg } from "../server/src/testing/posts.js";
 import {
   loadLongBeachAnimals,
@@ -89,6 +90,23 @@ test("on a small phone, a pin on the circle's edge is clear of the chips", async
   });
   await pins(page).click();
   await expect(page.getByTestId("preview-card")).toContainText("9.9 km");
+});
+
+test("where the cap cuts, the map opens on the nearest pets, not on one merged pin", async ({
+  server,
+  openApp,
+}) => {
+  const crowd = Array.from({ length: MAX_PINS + 1 }, (_, n) =>
+    at(0.1 + n / 500, n * 137),
+  );
+  await seed(server, [...crowd, { ...at(9), category: "found" }]);
+  const page = await openApp(await server.signIn());
+  await expect(summary(page)).toContainText("Showing the nearest 200");
+  await expect
+    .poll(() => page.getByTestId("merged-pin").count())
+    .toBeGreaterThan(10);
+  await choice(page, "Found").click();
+  await expect(pins(page, "found")).toBeInViewport();
 });
 
 test("acceptance 11: empty area", async ({ server, openApp }) => {

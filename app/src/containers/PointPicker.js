@@ -86,6 +86,7 @@ export default function PointPicker({ value, onChange }) {
         camera={camera}
         markers={pin ? [pin] : undefined}
         onPress={place}
+        style={styles.map}
       >
         <PlaceSearch
           near={near}
@@ -123,7 +124,9 @@ export default function PointPicker({ value, onChange }) {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  picker: { flex: 1, minHeight: 290, backgroundColor: colors.surface },
+  picker: { flexGrow: 1, backgroundColor: colors.surface },
+  // Room for the pin between the search box and the caption, whatever the text's size.
+  map: { minHeight: 250 },
   search: { ...FLOATING, position: "absolute", top: 10, left: 12, right: 12 },
   buttons: { position: "absolute", right: 12, bottom: 24 },
   caption: {

@@ -1,14 +1,10 @@
 import List from "~/scenes/List";
 import MapScene from "~/scenes/Map";
-
 import PostForm from "~/scenes/PostForm";
-
 import MyPosts from "~/scenes/MyPosts";
 import PostDetail from "~/scenes/PostDetail";
-
 import Chat from "~/scenes/Chat";
 import Chats from "~/scenes/Chats";
-
 import AlertArea from "~/scenes/AlertArea";
 import BlockedUsers from "~/scenes/BlockedUsers";
 import ModerationQueue from "~/scenes/ModerationQueue";
@@ -18,18 +14,14 @@ import Profile from "~/scenes/Profile";
 export const TABS = [
   { name: "Map", scene: MapScene, path: "", icon: "map-marker-radius" },
   { name: "List", scene: List, path: "list", icon: "view-list" },
-
   { name: "NewPost", opens: "PostForm", icon: "plus-circle" },
-
   { name: "Chats", scene: Chats, path: "chats", icon: "chat" },
-
   { name: "Profile", scene: Profile, path: "profile", icon: "account-circle" },
 ];
 
 /** The screens that open over the tabs. `title` is a translation key. */
 export const SCREENS = [
   { name: "PostForm", scene: PostForm, path: "compose" },
-
   {
     name: "PostDetail",
     scene: PostDetail,
@@ -42,7 +34,6 @@ export const SCREENS = [
     path: "my-posts",
     title: "post.mine.title",
   },
-
   {
     name: "Chat",
     scene: Chat,
@@ -51,7 +42,6 @@ export const SCREENS = [
     // Opened by its post, a chat needs an address too: chats/about?postId=…
     initialParams: { conversationId: "about" },
   },
-
   {
     name: "AlertArea",
     scene: AlertArea,

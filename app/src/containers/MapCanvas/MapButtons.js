@@ -12,7 +12,6 @@ export default function MapButtons({
   locating,
   atDevice,
   onLocate,
-
   style,
 }) {
   const { t } = useTranslation();

@@ -43,7 +43,6 @@ export default function useCamera(initial) {
     request,
     view,
     dragged,
-
     size,
     moveTo,
     onGestureEnd,

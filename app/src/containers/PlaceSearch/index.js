@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Text } from "react-native-paper";
 import Icon from "~/components/Icon";
 import Touchable from "~/components/Touchable";
-import { themedStyles, TOUCH_TARGET } from "~/theme";
+import { IN_A_BAR, themedStyles, TOUCH_TARGET } from "~/theme";
 import Finder from "./Finder";
 
 /** A search box that shows `name`, if given. Places close to `near` are offered first. */
@@ -38,6 +38,7 @@ export default function PlaceSearch({
         <Text
           variant={name ? "titleSmall" : "bodyMedium"}
           numberOfLines={1}
+          {...IN_A_BAR}
           style={[styles.text, !name && styles.quiet]}
         >
           {name ?? t("map.places.search")}

@@ -35,7 +35,7 @@ export default function LocationHelp({ style }) {
         loading={finding}
         onPress={toSettings || goToDevice}
       >
-        {t(toSettings ? "map.locate.settings" : "map.locate.use")}
+        {t(toSettings ? "common.openSettings" : "map.locate.use")}
       </Button>
       <PlaceSearch
         testID="help-search"

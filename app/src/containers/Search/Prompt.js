@@ -58,7 +58,7 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.elevation.level3,
   },
   content: { gap: 10, padding: 12 },
-  row: { flexDirection: "row", alignItems: "center", gap: 12 },
-  words: { flex: 1, gap: 2 },
+  row: { flexDirection: "row", gap: 12 },
+  words: { flex: 1, gap: 2, alignSelf: "center" },
   close: { alignSelf: "flex-start", margin: -10, marginLeft: -6 },
 }));

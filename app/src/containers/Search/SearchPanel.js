@@ -12,7 +12,7 @@ import {
   toggleChoice,
   useSearch,
 } from "~/stores/search";
-import { SPECIES_ICONS, themedStyles, useTheme } from "~/theme";
+import { IN_A_BAR, SPECIES_ICONS, themedStyles, useTheme } from "~/theme";
 import RadiusSlider from "../RadiusSlider";
 
 export const PANEL_HEIGHT = 101;
@@ -87,9 +87,11 @@ function Summary({ results }) {
       testID="search-summary"
       style={styles.summary}
     >
-      <Text variant="titleSmall">{headline}</Text>
+      <Text variant="titleSmall" {...IN_A_BAR}>
+        {headline}
+      </Text>
       {note() ? (
-        <Text variant="bodySmall" style={styles.note}>
+        <Text variant="bodySmall" {...IN_A_BAR} style={styles.note}>
           {note()}
         </Text>
       ) : null}

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import {
   useCallback,
   useEffect,
@@ -11,6 +10,7 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import IconButton from "~/components/IconButton";
 import Loading from "~/components/Loading";
+import LongList from "~/components/LongList";
 import PostRow from "~/containers/PostRow";
 import {
   CategoryChips,
@@ -64,9 +64,12 @@ export default function List({ navigation }) {
   );
 
   return (
-    <View testID="list-screen" style={styles.screen}>
+    <View
+      testID="list-screen"
+      style={[styles.screen, !search && styles.withoutChips]}
+    >
       {search && <CategoryChips />}
-      <FlashList
+      <LongList
         ref={list}
         testID="post-list"
         data={posts}
@@ -94,6 +97,7 @@ export default function List({ navigation }) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, paddingTop: 4 },
+  withoutChips: { paddingTop: 12 },
   item: { marginHorizontal: 12, marginBottom: 8 },
   end: { padding: 16, paddingTop: 8, textAlign: "center" },
 });

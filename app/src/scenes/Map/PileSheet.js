@@ -1,8 +1,8 @@
-import { FlashList } from "@shopify/flash-list";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Button from "~/components/Button";
 import FieldNote from "~/components/FieldNote";
+import LongList from "~/components/LongList";
 import Sheet from "~/components/Sheet";
 import PostRow from "~/containers/PostRow";
 
@@ -21,10 +21,15 @@ export default function PileSheet({ posts, cut, onOpen, onDismiss }) {
       testID="pile-sheet"
       title={t(cut ? "map.pileCut" : "map.pile", { count: posts.length })}
       onDismiss={onDismiss}
+      footer={
+        <Button mode="text" onPress={onDismiss}>
+          {t("common.close")}
+        </Button>
+      }
     >
       {cut && <FieldNote hint={t("map.results.cappedHint")} />}
       <View style={[styles.list, { height }]}>
-        <FlashList
+        <LongList
           nestedScrollEnabled
           testID="pile-list"
           data={posts}
@@ -38,9 +43,6 @@ export default function PileSheet({ posts, cut, onOpen, onDismiss }) {
           )}
         />
       </View>
-      <Button mode="text" onPress={onDismiss}>
-        {t("common.close")}
-      </Button>
     </Sheet>
   );
 }

@@ -10,6 +10,7 @@ import {
   SearchPanel,
   useSearchScreen,
 } from "~/containers/Search";
+import useLargeText from "~/hooks/useLargeText";
 import { goToDevice, setCentre, useDevice, useSearch } from "~/stores/search";
 import { FLOATING } from "~/theme";
 import { cameraToPart } from "./groups";
@@ -22,9 +23,7 @@ export default function MapScene() {
   const { t } = useTranslation();
   const focused = useIsFocused();
   const { results, openPost } = useSearchScreen();
-  const { search, radiusKm, shownKm, posts } = results;
-  const { camera, away } = useSearchCamera(radiusKm);
-  const { view, size, moveTo } = camera;
+  const { search, shownKm, posts } = results;
   const { locating, letDown } = useDevice();
   const fromDevice = useSearch(({ centre }) => centre?.fromDevice);
 
@@ -34,6 +33,11 @@ export default function MapScene() {
   if (opened && openedPosts.length === 0) setOpened(null);
   const chosen = openedPosts.length === 1 ? openedPosts[0] : null;
   const close = () => setOpened(null);
+
+  const { camera, away } = useSearchCamera(results, Boolean(chosen));
+  const { view, size, moveTo } = camera;
+  // A notice and the buttons do not both fit a small map under large text.
+  const isCrowded = useLargeText() && posts.length === 0 && !away;
 
   const pressGroup = useCallback(
     (group) => {
@@ -75,7 +79,7 @@ export default function MapScene() {
             </Button>
           )}
           <View style={styles.foot}>
-            {!(letDown && search) && (
+            {!(letDown && search) && !isCrowded && (
               <MapButtons
                 camera={camera}
                 locating={locating}

@@ -12,31 +12,53 @@ import { useSearch } from "~/stores/search";
 const MARGIN = { x: 20, y: 90 };
 const AWAY_POINTS = 24;
 const RESIZE_POINTS = 80;
+const CLOSEST_KM = 0.25;
 
-/** A camera that frames each new centre and distance. `away`: the user has moved it off the centre. */
-export default function useSearchCamera(radiusKm) {
-  const centre = useSearch((search) => search.centre);
-  const framing = useSearch((search) => search.framing);
+/**
+ * A camera that frames each new centre and distance, or the nearest pets where the cap cuts.
+ * `away`: the user has moved it off the centre.
+ */
+export default function useSearchCamera(results, hasCard) {
+  const { search, radiusKm, shownKm, complete } = results;
+  const sliding = useSearch((filters) => filters.sliding);
+  const centre = useSearch((filters) => filters.centre);
+  const framing = useSearch((filters) => filters.framing);
   const camera = useCamera(
     centre ? { lat: centre.lat, lng: centre.lng, zoom: 10 } : WHOLE_WORLD,
   );
   const { view, size, dragged } = camera;
-  const framedHeight = useRef(0);
+  const framed = useRef({ height: 0 });
+  // Seen from the whole circle's height, the nearest pets of a crowded town are one merged pin.
+  const wantedKm =
+    sliding || shownKm > radiusKm / 2
+      ? radiusKm
+      : Math.max(shownKm, CLOSEST_KM);
 
   const frame = useEffectEvent((instant) => {
     if (!centre || !size) return;
-    framedHeight.current = size.height;
+    framed.current = { height: size.height, km: wantedKm };
     camera.moveTo({
-      ...frameCircle({ ...centre, radiusKm }, size, MARGIN),
+      ...frameCircle({ ...centre, radiusKm: wantedKm }, size, MARGIN),
       instant,
     });
   });
   useEffect(() => frame(useSearch.getState().sliding), [framing, radiusKm]);
-  // The filters' arrival changes what fits. A card or the offline bar must not throw the view away.
+  // Once for each search, so that a post that comes or goes later leaves the view alone.
+  const frameAnswer = useEffectEvent(() => {
+    if (!dragged && framed.current.km !== wantedKm) frame(false);
+  });
   useEffect(() => {
-    if (Math.abs(size?.height - framedHeight.current) > RESIZE_POINTS)
+    if (complete && !sliding) frameAnswer();
+  }, [search, complete, sliding]);
+  // The filters' arrival changes what fits. A card or the offline bar must not throw the view away.
+  const frameResized = useEffectEvent(() => {
+    if (
+      Math.abs(size?.height - framed.current.height) > RESIZE_POINTS &&
+      !hasCard
+    )
       frame(true);
-  }, [size]);
+  });
+  useEffect(() => frameResized(), [size]);
 
   const away =
     dragged &&

@@ -35,8 +35,7 @@ export default function PlaceStep() {
 
 const useStyles = themedStyles(({ colors }) => ({
   map: {
-    flex: 1,
-    minHeight: 300,
+    flexGrow: 1,
     overflow: "hidden",
     borderRadius: RADIUS,
     backgroundColor: colors.surface,

@@ -89,8 +89,8 @@
 .pet-map .leaflet-control-scale-line {
   font-size: 10px;
   color: var(--label);
-  background: none;
-  text-shadow: 0 0 3px var(--land);
+  background: var(--land);
+  text-shadow: none;
 }
 .pet-map .leaflet-control-scale-line {
   border-width: 0 1px 1px;

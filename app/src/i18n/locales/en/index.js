@@ -3,13 +3,9 @@ import common from "./common";
 import errors from "./errors";
 import welcome from "./welcome";
 import map from "./map";
-
 import form from "./form";
-
 import post from "./post";
-
 import chat from "./chat";
-
 import profile from "./profile";
 
 export default {
@@ -18,12 +14,8 @@ export default {
   errors,
   welcome,
   map,
-
   form,
-
   post,
-
   chat,
-
   profile,
 };

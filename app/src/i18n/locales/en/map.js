@@ -43,7 +43,6 @@ export default {
     title: "Where should we look?",
     finding: "Finding your location…",
     use: "Use my location",
-    settings: "Open settings",
     unasked: "Share your location to see the pets near you, or choose a place.",
     denied: "Location was not allowed. Allow it, or choose a place.",
     blocked:

@@ -25,17 +25,17 @@ export default {
     clear: "Limpar filtros",
   },
   results: {
-    count_zero: "Nenhum pet a até {{distance}}",
-    count_one: "1 pet a até {{distance}}",
-    count_other: "{{count}} pets a até {{distance}}",
-    over: "{{count}}+ pets a até {{distance}}",
-    within: "A até {{distance}}",
+    count_zero: "Nenhum pet em até {{distance}}",
+    count_one: "1 pet em até {{distance}}",
+    count_other: "{{count}} pets em até {{distance}}",
+    over: "{{count}}+ pets em até {{distance}}",
+    within: "Em até {{distance}}",
     capped: "Exibindo os {{count}} mais próximos",
     searching: "Buscando…",
     saved: "Salvo {{age}}",
     partial: "Salvo {{age}}, podem faltar alguns",
     cappedHint:
-      "Há mais pets por aqui. Escolha uma categoria ou uma espécie, ou mova a busca, para vê-los.",
+      "Há mais pets por aqui. Para vê-los, escolha uma categoria ou uma espécie, ou mova a busca.",
     empty: "Nenhum pet nesta área — aumente a distância ou crie um alerta.",
     widen: "Ampliar para {{distance}}",
     create: "Criar um alerta",
@@ -47,14 +47,14 @@ export default {
     title: "Onde vamos procurar?",
     finding: "Buscando a sua localização…",
     use: "Usar minha localização",
-    settings: "Abrir configurações",
     unasked:
-      "Compartilhe a sua localização para ver os pets por perto, ou escolha um lugar.",
-    denied: "A localização não foi permitida. Permita, ou escolha um lugar.",
+      "Compartilhe a sua localização para ver os pets por perto ou escolha um lugar.",
+    denied:
+      "O acesso à localização foi negado. Permita o acesso ou escolha um lugar.",
     blocked:
-      "A localização está bloqueada para este app. Libere nas configurações, ou escolha um lugar.",
+      "A localização está bloqueada para este app. Libere nas configurações ou escolha um lugar.",
     granted:
-      "Não achamos a sua localização. Veja se o GPS está ligado, ou escolha um lugar.",
+      "Não achamos a sua localização. Veja se o GPS está ligado ou escolha um lugar.",
   },
   places: {
     search: "Buscar cidade ou endereço",
@@ -65,12 +65,12 @@ export default {
     cityOnly:
       "Achamos só a cidade, não a rua. Escolha a cidade e depois arraste o mapa.",
     offline:
-      "Buscar um lugar precisa de conexão. Você ainda pode arrastar o mapa.",
+      "Sem conexão, não dá para buscar lugares. Você ainda pode arrastar o mapa.",
   },
   picker: {
     pin: "O ponto escolhido",
-    adjust: "Toque no mapa ou arraste o pino para movê-lo.",
-    place: "Toque no mapa para pôr o pino, ou busque um lugar.",
+    adjust: "Para ajustar, toque no mapa ou arraste o pino.",
+    place: "Toque no mapa para marcar o ponto ou busque um lugar.",
     noGps: "Sua localização não está disponível",
     none: "Nenhum ponto escolhido",
     unnamed: "Pino posicionado",
