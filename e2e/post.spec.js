@@ -1,6 +1,7 @@
 import { QUOTAS } from "@lost-pet-map/core";
 import { spendQuota } from "../server/src/plugins/quotas.js";
 import { publishPost, uploadPhoto } from "../server/src/testing/posts.js";
+import { bubble, expectState, sendText } from "./support/chat.js";
 import {
   button,
   expect,
@@ -75,11 +76,11 @@ test("a shared link opens the whole post after sign-in", async ({
   await expect(page.getByTestId("photo-viewer")).toBeHidden();
 });
 
-test("a post opens at once with what the list knows, before the server answers", async ({
+test("what the list knows is enough to open a post and write to its poster, before the server answers", async ({
   server,
   openApp,
 }) => {
-  const post = await publishPost(await server.signIn());
+  const post = await publishPost(await server.signIn("Owner"));
   const page = await openApp(await server.signIn());
   let answer;
   const mayAnswer = new Promise((resolve) => (answer = resolve));
@@ -89,8 +90,14 @@ test("a post opens at once with what the list knows, before the server answers",
   await page.getByTestId("tab-list").click();
   await page.getByTestId("post-row").click();
   await expect(page.getByTestId("post-summary")).toContainText("Dog · Beagle");
-  await expect(button(page, "Message")).toBeVisible();
+  await button(page, "Message").click();
+  await expect(page.getByRole("heading", { name: "The poster" })).toBeVisible();
+  await sendText(page, "She is with me");
+  await expectState(bubble(page, "She is with me"), "Sent");
+  await expect(page.getByRole("heading", { name: "Owner" })).toBeVisible();
+
   answer();
+  await button(page, "Back").click();
   await expect(page.getByTestId("post-about")).toContainText(post.description);
 });
 

@@ -5,7 +5,7 @@ import { describePet, formatDate, formatTime, localMoment } from "./format";
 const PREVIEW_LENGTH = 120;
 
 export const describePerson = ({ displayName, deleted }) =>
-  deleted ? i18n.t("chat.deletedUser") : displayName;
+  deleted ? i18n.t("chat.deletedUser") : (displayName ?? i18n.t("chat.poster"));
 
 /** A message on one short line. */
 export function describeMessage({ text }) {

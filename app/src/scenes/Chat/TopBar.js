@@ -49,7 +49,8 @@ export default function TopBar({ chat: { id, other } }) {
   const { colors } = useTheme();
   const navigation = useNavigation();
   const [isAsking, setAsking] = useState(false);
-  const canBlock = !useBlockedIds().has(other.id) && !other.deleted;
+  const canBlock =
+    !useBlockedIds().has(other.id) && !other.deleted && other.id !== "";
   const name = describePerson(other);
 
   useLayoutEffect(() => {

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState } from "react";
 import usePost from "~/hooks/usePost";
+import usePreview from "~/hooks/usePreview";
 import { resync } from "~/network/socket";
 import { useOutbox } from "~/outbox";
 import { chatKey, chatKeyOf } from "~/stores/conversationRules";
@@ -12,6 +13,8 @@ import { waitingMessages } from "~/stores/outgoing";
 import { useUser } from "~/stores/session";
 
 const NOT_STARTED = { lastSeq: 0, readSeq: 0, otherReadSeq: 0, unreadCount: 0 };
+// A pin does not say whose it is.
+const UNNAMED_POSTER = { id: "" };
 
 const summarise = ({
   id,
@@ -20,7 +23,7 @@ const summarise = ({
   species,
   breed,
   status,
-  visibility,
+  visibility = "visible",
   thumbnailUrl,
 }) => ({
   id,
@@ -54,17 +57,22 @@ function useFetch(id) {
 function useUnstartedChat(postId, userId) {
   const key = chatKey(postId, userId);
   const { post, failure } = usePost(postId);
+  const preview = usePreview(postId);
   const queued = useOutbox(
     (outbox) =>
       waitingMessages(outbox).find(({ lane }) => lane === key)?.payload.chat,
   );
   if (post?.ownerId === userId) return { failure: "own_post" };
-  const about = post
-    ? { post: summarise(post), other: post.owner }
-    : queued && {
-        ...queued,
-        post: failure === "not_found" ? null : queued.post,
-      };
+
+  function describe() {
+    if (post) return { post: summarise(post), other: post.owner };
+    if (failure === "not_found") return queued && { ...queued, post: null };
+    // On a weak signal, the map's pin is enough to write the first message.
+    return (
+      queued ?? (preview && { post: summarise(preview), other: UNNAMED_POSTER })
+    );
+  }
+  const about = describe();
   return { chat: about && { ...NOT_STARTED, ...about, key, postId }, failure };
 }
 

@@ -8,6 +8,7 @@ import PhotoCarousel from "~/components/PhotoCarousel";
 import { DeleteSheet, StatusSheet } from "~/containers/PostStatus";
 import ShareSheet from "~/containers/ShareSheet";
 import usePost from "~/hooks/usePost";
+import usePreview from "~/hooks/usePreview";
 import { isOwn, loadPost, useDisowned } from "~/stores/posts";
 import About from "./About";
 import { OwnerActions, VisitorActions } from "./Actions";
@@ -19,7 +20,6 @@ import ReportSheet from "./ReportSheet";
 import StatusCard from "./StatusCard";
 import Summary from "./Summary";
 import useMatches from "./useMatches";
-import usePreview from "./usePreview";
 
 function Unavailable({ postId, failure, navigation }) {
   const { t } = useTranslation();

@@ -59,6 +59,7 @@ export default function Queued({ draft, onLeave }) {
             <ProgressBar
               aria-label={text}
               progress={progress}
+              indeterminate={progress === 0}
               style={styles.bar}
             />
           </View>

@@ -1,6 +1,7 @@
 export default {
   title: "Chat",
   deletedUser: "Deleted user",
+  poster: "The poster",
   photo: "Photo",
   photoGone: "This photo was deleted",
   you: "You",

@@ -1,6 +1,7 @@
 export default {
   title: "Conversa",
   deletedUser: "Usuário excluído",
+  poster: "Quem publicou",
   photo: "Foto",
   photoGone: "Esta foto foi excluída",
   you: "Você",

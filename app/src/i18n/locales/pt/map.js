@@ -69,7 +69,7 @@ export default {
   },
   picker: {
     pin: "O ponto escolhido",
-    adjust: "Para ajustar, toque no mapa ou arraste o pino.",
+    adjust: "Toque no mapa ou arraste o pino.",
     place: "Toque no mapa para marcar o ponto ou busque um lugar.",
     noGps: "Sua localização não está disponível",
     none: "Nenhum ponto escolhido",

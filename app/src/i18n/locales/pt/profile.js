@@ -19,7 +19,7 @@ export default {
     disabled: "Desativado no sistema",
     allow: "Permitir notificações",
     closedApp:
-      "As notificações só chegam enquanto o app está em execução. Com o app fechado, você não as recebe.",
+      "As notificações só chegam com o app em execução, não com ele fechado.",
   },
   alertArea: {
     title: "Área de alerta",
