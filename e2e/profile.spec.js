@@ -183,5 +183,8 @@ test("offline, deletion fails in plain words, and sign-out warns before it clear
   );
   await button(page, "Sign out anyway").click();
   await expect(button(page, "Send me a code")).toBeVisible();
+  await expect.poll(() => accountKeys(page)).toEqual(["tokens-to-end"]);
+
+  await page.context().setOffline(false);
   await expect.poll(() => accountKeys(page)).toEqual([]);
 });

@@ -28,7 +28,7 @@ async function startApp(permission) {
 test("notifications that the system blocks are marked, with a way to its settings", async () => {
   await startApp({ status: "denied", canAskAgain: false });
   expect(await screen.findAllByText("Disabled in system")).toHaveLength(2);
-  await press("Open system settings");
+  await press("Open settings");
   expect(Linking.openSettings).toHaveBeenCalled();
 });
 
