@@ -7,16 +7,13 @@ import { refetchNearby, refetchSoon } from "~/stores/nearby";
 import { changeStatus, deletePost, loadPost } from "~/stores/posts";
 import { revealPost, setCentre, toggleChoice } from "~/stores/search";
 import { beginSession } from "~/stores/session";
+import { emptyArea } from "~/testing/areas";
 import { createMember } from "~/testing/members";
 import { dropWrites, publishAs } from "~/testing/ownPosts";
 import { until } from "~/testing/until";
 import useResults from "./useResults";
 
-// All tests share one server, so each has an area of its own.
-const newArea = () => ({
-  lat: 40 + Math.random() * 30,
-  lng: 20 + Math.random() * 140,
-});
+const newArea = () => emptyArea(54);
 
 async function openAt(centre, member) {
   await beginSession(member);

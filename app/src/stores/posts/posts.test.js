@@ -4,6 +4,7 @@ import { api } from "~/network/api";
 import ServerError from "~/network/ServerError";
 import { useOutbox } from "~/outbox";
 import { closeAccount } from "~/storage/account";
+import { emptyArea } from "~/testing/areas";
 import { createMember } from "~/testing/members";
 import { dropWrites, publishAs } from "~/testing/ownPosts";
 import { until } from "~/testing/until";
@@ -181,7 +182,7 @@ test("the reopening ends at its deadline, or once the server says so", () => {
 
 test("matches are others' open posts of the species, within 10 km and a day, nearest first", async () => {
   // A spot of this run's own, since all tests share one server.
-  const home = { lat: -60 + Math.random() * 10, lng: Math.random() * 170 };
+  const home = emptyArea(-60);
   const { owner, post } = await signInWithPost({
     ...home,
     eventDate: "2024-03-01",
