@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import {
   Modal,
   Pressable,
@@ -17,6 +18,8 @@ import { themedStyles } from "~/theme";
 export default function Sheet({ title, footer, onDismiss, children, testID }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // A modal lies over every screen, such as a chat that a notification opens.
+  if (!useIsFocused()) return null;
   return (
     <Modal
       transparent

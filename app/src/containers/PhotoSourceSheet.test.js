@@ -3,6 +3,7 @@ import { Platform } from "react-native";
 import Providers from "~/app/Providers";
 import PhotoSourceSheet from "./PhotoSourceSheet";
 
+jest.mock("@react-navigation/native", () => ({ useIsFocused: () => true }));
 jest.mock("~/photos", () => ({ pickPhotos: async () => ["a.jpg"] }));
 
 beforeEach(() => jest.useFakeTimers());

@@ -2,6 +2,7 @@ import { travel } from "@lost-pet-map/core";
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { NavigationContainer } from "@react-navigation/native";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { BackHandler, Platform } from "react-native";
 import Providers from "~/app/Providers";
 import * as googleMaps from "~/containers/MapCanvas/googleMaps";
 import PointPicker from "~/containers/PointPicker";
@@ -10,6 +11,7 @@ import { api } from "~/network/api";
 import { useSearch } from "~/stores/search";
 import { beginSession } from "~/stores/session";
 import { cameraMoves } from "~/testing/googleMap";
+import { emptyArea } from "~/testing/areas";
 import { createMember } from "~/testing/members";
 import { publishAs } from "~/testing/ownPosts";
 import IMAGES from "../../../assets/markers";
@@ -35,8 +37,7 @@ const measure = (testID) =>
 
 let area;
 beforeEach(async () => {
-  // All tests share one server, so each has an area of its own.
-  area = { lat: 40 + Math.random() * 20, lng: -170 + Math.random() * 110 };
+  area = emptyArea(46);
   findPosition.mockResolvedValue({ permission: "granted", position: area });
   cameraMoves.mockClear();
   await beginSession(await createMember());
@@ -122,6 +123,21 @@ test("markers are images, and a new look is a new marker (react-native-maps#5877
     nativeEvent: { coordinate: coordinateOf(area) },
   });
   expect(screen.queryByTestId("preview-card")).toBeNull();
+});
+
+test("Android's back button closes the card before it leaves the app", async () => {
+  const listen = jest.spyOn(BackHandler, "addEventListener");
+  const post = await publishAs(await createMember(), travel(area, 6, 0));
+  await openMap("1 pet within 10 km");
+  listen.mockClear();
+  fireEvent.press(screen.getByTestId(`pin-${post.id}`));
+  const handled = await act(async () =>
+    listen.mock.calls.map(([, onBack]) => onBack()),
+  );
+  expect(handled).toEqual(Platform.OS === "android" ? [true] : []);
+  expect(screen.queryByTestId("preview-card") === null).toBe(
+    Platform.OS === "android",
+  );
 });
 
 test("without a key no native map is made, and the search still runs", async () => {

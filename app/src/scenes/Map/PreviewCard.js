@@ -1,5 +1,7 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { BackHandler, Platform, View } from "react-native";
 import IconButton from "~/components/IconButton";
 import PostRow from "~/containers/PostRow";
 import { PANEL_HEIGHT } from "~/containers/Search";
@@ -9,6 +11,16 @@ import { themedStyles } from "~/theme";
 export default function PreviewCard({ post, onOpen, onClose }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== "android") return;
+      const back = BackHandler.addEventListener("hardwareBackPress", () => {
+        onClose();
+        return true;
+      });
+      return () => back.remove();
+    }, [onClose]),
+  );
   return (
     <View testID="preview-card" aria-live="polite" style={styles.card}>
       <PostRow

@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import { useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -21,7 +20,6 @@ import useSearchCamera from "./useSearchCamera";
 
 export default function MapScene() {
   const { t } = useTranslation();
-  const focused = useIsFocused();
   const { results, openPost } = useSearchScreen();
   const { search, shownKm, posts } = results;
   const { locating, letDown } = useDevice();
@@ -103,7 +101,7 @@ export default function MapScene() {
       ) : (
         search && <SearchPanel results={results} />
       )}
-      {focused && openedPosts.length > 1 && (
+      {openedPosts.length > 1 && (
         <PileSheet
           posts={openedPosts}
           cut={results.capped && opened.has(posts.at(-1).id)}
