@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { AVATAR_COLORS, PET_COLORS, STRONG } from "~/theme";
+import Icon from "./Icon";
 import Photo from "./Photo";
 
 const initialsOf = (name) =>
@@ -26,12 +27,16 @@ export default function Avatar({ user, size = 40 }) {
       aria-hidden
       style={[circle, styles.centred, { backgroundColor: colorOf(user.id) }]}
     >
-      <Text
-        allowFontScaling={false}
-        style={[styles.initials, { fontSize: size * 0.4 }]}
-      >
-        {initialsOf(user.displayName ?? "")}
-      </Text>
+      {user.displayName && !user.deleted ? (
+        <Text
+          allowFontScaling={false}
+          style={[styles.initials, { fontSize: size * 0.4 }]}
+        >
+          {initialsOf(user.displayName)}
+        </Text>
+      ) : (
+        <Icon name="account" size={size * 0.6} color={PET_COLORS.onColor} />
+      )}
     </View>
   );
 }

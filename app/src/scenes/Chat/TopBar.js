@@ -26,7 +26,7 @@ function Person({ user, channelId }) {
           {...IN_A_BAR}
           style={styles.text}
         >
-          {user.displayName}
+          {describePerson(user)}
         </Text>
         {isTyping && (
           <Text
@@ -55,9 +55,7 @@ export default function TopBar({ chat: { id, other } }) {
 
   useLayoutEffect(() => {
     navigation.setOptions({
-      headerTitle: () => (
-        <Person user={{ ...other, displayName: name }} channelId={id} />
-      ),
+      headerTitle: () => <Person user={other} channelId={id} />,
       headerRight: () =>
         canBlock && (
           <IconButton

@@ -61,7 +61,7 @@ export default function ChatRow({ chat, now }) {
       <View>
         <PostThumbnail post={chat.post} size={60} />
         <View style={styles.avatar}>
-          <Avatar user={{ ...chat.other, displayName: name }} size={26} />
+          <Avatar user={chat.other} size={26} />
         </View>
       </View>
       <View style={styles.words}>

@@ -25,8 +25,7 @@ export default {
   },
   gone: "This post is no longer available. It may have been deleted, or hidden for review.",
   openMap: "Open the map",
-  notLoaded:
-    "This post could not be loaded. It will open as soon as there is a connection.",
+  notLoaded: "This post's details will show once there is a connection.",
   actions: {
     message: "Message",
     share: "Share",

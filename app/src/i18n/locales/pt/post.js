@@ -25,8 +25,7 @@ export default {
   },
   gone: "Esta publicação não está mais disponível. Ela pode ter sido excluída ou ocultada para análise.",
   openMap: "Abrir o mapa",
-  notLoaded:
-    "Não foi possível carregar esta publicação. Ela abre assim que houver conexão.",
+  notLoaded: "Os detalhes desta publicação aparecem assim que houver conexão.",
   actions: {
     message: "Mensagem",
     share: "Compartilhar",
