@@ -2,7 +2,6 @@ import { RADIUS_KM } from "@lost-pet-map/core";
 import { sql } from "kysely";
 import { lockAccount } from "../accounts/index.js";
 import { isPostgres } from "../database/index.js";
-import { lockRows } from "../database/sets.js";
 import { deleteDiscardedFiles, discardUploadsOf } from "../media/index.js";
 import { withdrawReports } from "../moderation/index.js";
 import { announceChange, holding } from "../posts/index.js";
@@ -58,15 +57,13 @@ function lockAffectedPosts(trx, userId) {
 /** Gives the posts that it deleted. */
 async function erase(app, trx, userId) {
   const { email } = await lockAccount(trx, userId);
-  // First, since chat and alerts too lock this row before any other.
+  // First, since it locks the row, and sending a message locks its sender before its photo.
   await trx
     .updateTable("users")
     .set({ ...BLANK_USER, deletedAt: app.clock() })
     .where("id", "=", userId)
     .execute();
 
-  // Sending a message locks the user and then its photo, so this must too.
-  await lockRows(trx, "users", [userId]);
   await lockAffectedPosts(trx, userId);
   await withdrawReports(trx, userId);
   const posts = await trx
