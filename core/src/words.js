@@ -12,6 +12,14 @@ export const WORDS = {
     species: { dog: "Dog", cat: "Cat", other: "Other animal" },
     sex: { male: "Male", female: "Female", unknown: "Unknown" },
     size: { small: "Small", medium: "Medium", large: "Large" },
+    facts: {
+      category: "Category",
+      breed: "Breed",
+      sex: "Sex",
+      size: "Size",
+      color: "Colour",
+      traits: "Characteristics",
+    },
     unknownArea: "Unknown area",
   },
   pt: {
@@ -26,6 +34,14 @@ export const WORDS = {
     species: { dog: "Cachorro", cat: "Gato", other: "Outro animal" },
     sex: { male: "Macho", female: "Fêmea", unknown: "Desconhecido" },
     size: { small: "Pequeno", medium: "Médio", large: "Grande" },
+    facts: {
+      category: "Categoria",
+      breed: "Raça",
+      sex: "Sexo",
+      size: "Porte",
+      color: "Cor",
+      traits: "Características",
+    },
     unknownArea: "Área desconhecida",
   },
 };

@@ -4,13 +4,6 @@ const PAGE_TEXTS = {
   en: {
     ...WORDS.en,
     locale: "en-GB",
-    labels: {
-      breed: "Breed",
-      sex: "Sex",
-      size: "Size",
-      color: "Colour",
-      traits: "Characteristics",
-    },
     eventDate: { lost: "Last seen", found: "Found on" },
     invitation: {
       lost: "Seen this pet? Message the owner in the app.",
@@ -29,13 +22,6 @@ const PAGE_TEXTS = {
   pt: {
     ...WORDS.pt,
     locale: "pt-BR",
-    labels: {
-      breed: "Raça",
-      sex: "Sexo",
-      size: "Porte",
-      color: "Cor",
-      traits: "Características",
-    },
     eventDate: { lost: "Visto em", found: "Encontrado em" },
     invitation: {
       lost: "Viu este pet? Fale com o tutor pelo app.",

@@ -47,7 +47,7 @@ const gonePage = (texts) => ({
 </article>`,
 });
 
-function factsOf(post, { locale, eventDate, labels, sex, size }) {
+function factsOf(post, { locale, eventDate, facts, sex, size }) {
   const date = new Intl.DateTimeFormat(locale, {
     dateStyle: "long",
     timeZone: "UTC",
@@ -57,11 +57,11 @@ function factsOf(post, { locale, eventDate, labels, sex, size }) {
       eventDate[post.category],
       post.eventDate && date.format(new Date(post.eventDate)),
     ],
-    [labels.breed, post.breed],
-    [labels.sex, post.sex !== "unknown" && sex[post.sex]],
-    [labels.size, size[post.size]],
-    [labels.color, post.color],
-    [labels.traits, post.traits.join(", ")],
+    [facts.breed, post.breed],
+    [facts.sex, post.sex !== "unknown" && sex[post.sex]],
+    [facts.size, size[post.size]],
+    [facts.color, post.color],
+    [facts.traits, post.traits.join(", ")],
   ].filter(([, value]) => value);
 }
 

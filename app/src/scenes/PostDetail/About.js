@@ -8,10 +8,7 @@ import { formatDate } from "~/i18n/format";
 import { themedStyles } from "~/theme";
 
 function factsOf(post, t) {
-  const choice = (name) => [
-    t(`post.facts.${name}`),
-    t(`${name}.${post[name]}`),
-  ];
+  const choice = (name) => [t(`facts.${name}`), t(`${name}.${post[name]}`)];
   return [
     choice("category"),
     [
@@ -22,8 +19,8 @@ function factsOf(post, t) {
     ],
     choice("sex"),
     choice("size"),
-    [t("post.facts.breed"), post.breed],
-    [t("post.facts.color"), post.color],
+    [t("facts.breed"), post.breed],
+    [t("facts.color"), post.color],
   ].filter(([, value]) => value);
 }
 
@@ -53,7 +50,7 @@ export default function About({ post }) {
       </View>
       {post.traits.length > 0 && (
         <View style={styles.group}>
-          {label(t("post.facts.traits"))}
+          {label(t("facts.traits"))}
           <View style={styles.traits}>
             {post.traits.map((trait, index) => (
               <Text key={index} variant="labelMedium" style={styles.trait}>

@@ -9,14 +9,6 @@ export default {
     adoption: "Where it is",
   },
   eventDate: { lost: "Last seen", found: "Found on" },
-  facts: {
-    category: "Category",
-    breed: "Breed",
-    sex: "Sex",
-    size: "Size",
-    color: "Colour",
-    traits: "Characteristics",
-  },
   photos: {
     one: "Photo {{number}} of {{total}}",
     previous: "Previous photo",

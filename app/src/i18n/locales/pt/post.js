@@ -9,14 +9,6 @@ export default {
     adoption: "Onde está",
   },
   eventDate: { lost: "Visto pela última vez", found: "Encontrado em" },
-  facts: {
-    category: "Categoria",
-    breed: "Raça",
-    sex: "Sexo",
-    size: "Porte",
-    color: "Cor",
-    traits: "Características",
-  },
   photos: {
     one: "Foto {{number}} de {{total}}",
     previous: "Foto anterior",
