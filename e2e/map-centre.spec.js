@@ -97,3 +97,36 @@ test("permission is asked for on a tap, and a GPS that never answers leads to a 
   ).toBeInViewport();
   await expect(button(page, "Search this area")).toHaveCount(0);
 });
+
+test("no move stretches the drawn map more than eightfold, since gigabytes of it freeze the page", async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp(await server.signIn(), { path: "profile" });
+  await page.evaluate(() => {
+    window.stretch = 1;
+    new MutationObserver((changes) => {
+      for (const { target } of changes)
+        if (target.matches(".leaflet-overlay-pane > svg")) {
+          const { a: scale } = new DOMMatrix(target.style.transform);
+          window.stretch = Math.max(window.stretch, scale);
+        }
+    }).observe(document.body, { subtree: true, attributeFilter: ["style"] });
+  });
+  const scaleLine = page.locator(".leaflet-control-scale-line");
+
+  // From the whole world to the phone's position.
+  await page.getByTestId("open-alert-area").click();
+  await expect(scaleLine).toHaveText("1 km");
+  expect(await page.evaluate(() => window.stretch)).toBeLessThanOrEqual(8);
+
+  // Each tap cuts the last one's move short.
+  await button(page, "Zoom in").evaluate(async (zoomIn) => {
+    for (let tap = 0; tap < 6; tap++) {
+      zoomIn.click();
+      await new Promise((resolve) => setTimeout(resolve, 200));
+    }
+  });
+  await expect(scaleLine).toHaveText("20 m");
+  expect(await page.evaluate(() => window.stretch)).toBeLessThanOrEqual(8);
+});

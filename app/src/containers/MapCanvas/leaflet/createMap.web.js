@@ -3,6 +3,9 @@ import L from "leaflet";
 import { ZOOM } from "../camera";
 
 const MOVE_SECONDS = 0.35;
+// Until a move ends, Leaflet stretches what it last drew, and the browser holds it all at that
+// size: from the whole world to a street takes gigabytes, and freezes the page.
+const MAX_GLIDE_ZOOMS = 3;
 
 export const toPoint = ({ lat, lng }) => ({
   lat: Math.max(-90, Math.min(90, lat)),
@@ -41,7 +44,9 @@ export function createMap(element, { camera, still, onPress, onGestureEnd }) {
       capture: true,
       passive: true,
     });
+  let drawnZoom = map.getZoom();
   map.on("moveend", () => {
+    drawnZoom = map.getZoom();
     if (byUser)
       onGestureEnd({ ...toPoint(map.getCenter()), zoom: map.getZoom() });
   });
@@ -60,7 +65,9 @@ export function createMap(element, { camera, still, onPress, onGestureEnd }) {
       byUser = false;
       const target = inView(map, point);
       const inSight =
-        element.clientHeight && map.getBounds().pad(1).contains(target);
+        element.clientHeight &&
+        map.getBounds().pad(1).contains(target) &&
+        Math.abs(zoom - drawnZoom) <= MAX_GLIDE_ZOOMS;
       const there = zoom === map.getZoom() && map.getCenter().equals(target);
       if (instant || calm.matches || !inSight || there)
         map.setView(target, zoom, { animate: false });
