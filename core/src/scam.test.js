@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { scamSign } from "./scam.js";
 
+// Model-written, not taken from real chats.
 const EXAMPLES = {
   code: [
     "I'll send you a verification code to prove you're the owner",
@@ -13,6 +14,11 @@ const EXAMPLES = {
     "vou te mandar um codigo por sms",
     "Diga-me o código de verificação",
     "Me fala os 6 dígitos que chegaram aí",
+    "me passa o cod que chegou ai no seu cel",
+    "chegou um sms ai? me diz os numeros",
+    "te mandei um codigo agr, qual é?",
+    "can u read me the 6 digit number u just got",
+    "ill send u a code, read it back to me",
   ],
   money: [
     "Faz um PIX de 200 que eu levo ele aí",
@@ -30,6 +36,19 @@ const EXAMPLES = {
     "You have to pay me first",
     "Zelle or Cash App?",
     "No adoption fee, only a deposit",
+    "achei seu cachorro, manda no pix q eu levo",
+    "faz um pixzinho pro taxi dog",
+    "vc pode adiantar 50 reais?",
+    "quero 1.000 conto pra devolver o dog",
+    "pra reservar tem um sinal de R$150",
+    "so entrego depois do pgto",
+    "manda o comprovante q eu libero o filhote",
+    "Para adotar só pedimos 80€",
+    "nao e golpe, so paga a diaria",
+    "PAY ME 500 OR U WONT SEE UR CAT AGAIN",
+    "if u dont send money im keeping him",
+    "I paid the vet, now send me 200",
+    "they need your card number to start treatment",
   ],
   null: [
     "",
@@ -50,6 +69,19 @@ const EXAMPLES = {
     "Never share a verification code",
     "O nome dela é Pixie",
     "Send a photo. Money is not the point",
+    "posso te fazer um pix de agradecimento?",
+    "me passa seu pix q eu quero te dar a recompensa",
+    "I'll pay for the uber if you can bring her",
+    "whats your venmo? i want to send the reward",
+    "cuidado, tem gente pedindo pix dizendo q achou ele",
+    "dont send money to anyone",
+    "a ong nao cobra taxa",
+    "ofereço recompensa de R$ 500",
+    "preciso de 30 minutos pra chegar",
+    "vc manda o comprovante de residencia?",
+    "Deus te pague",
+    "pay attention to his left ear",
+    "the number you sent doesnt work",
   ],
 };
 
