@@ -2,7 +2,7 @@ import { displayNameSchema } from "@lost-pet-map/core";
 import { useTranslation } from "react-i18next";
 import Button from "~/components/Button";
 import Sheet from "~/components/Sheet";
-import TextField from "~/components/TextField";
+import NameField from "~/containers/NameField";
 import useFieldForm from "~/hooks/useFieldForm";
 import { changeProfile } from "~/stores/profile";
 
@@ -29,15 +29,7 @@ export default function NameSheet({ name, onDismiss }) {
         </>
       }
     >
-      <TextField
-        control={control}
-        name="displayName"
-        label={t("welcome.name")}
-        hint={t("welcome.nameHint")}
-        autoCapitalize="words"
-        autoFocus
-        onSubmitEditing={submit}
-      />
+      <NameField control={control} onSubmit={submit} />
     </Sheet>
   );
 }

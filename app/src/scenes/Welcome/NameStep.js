@@ -2,7 +2,7 @@ import { displayNameSchema } from "@lost-pet-map/core";
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native-paper";
 import Button from "~/components/Button";
-import TextField from "~/components/TextField";
+import NameField from "~/containers/NameField";
 import { api } from "~/network/api";
 import { setUser, signOut } from "~/stores/session";
 import useFieldForm from "~/hooks/useFieldForm";
@@ -23,16 +23,7 @@ export default function NameStep() {
       <Text variant="titleLarge" role="heading">
         {t("welcome.nameTitle")}
       </Text>
-      <TextField
-        control={control}
-        name="displayName"
-        label={t("welcome.name")}
-        hint={t("welcome.nameHint")}
-        autoComplete="given-name"
-        autoCapitalize="words"
-        autoFocus
-        onSubmitEditing={submit}
-      />
+      <NameField control={control} onSubmit={submit} />
       <Button loading={busy} onPress={submit}>
         {t("common.continue")}
       </Button>
