@@ -1,6 +1,7 @@
 import { seedMessages } from "../server/src/testing/seed-chat.js";
 import { arrangeChat, bubble, sendText, textsFromTop } from "./support/chat.js";
 import { button, expect, test } from "./support/fixtures.js";
+import { holdBack } from "./support/network.js";
 
 const OLDER_PAGE = /\/messages\?before=/;
 
@@ -24,14 +25,6 @@ const restingTop = (message) =>
     }
     return top;
   });
-
-/** Holds back the requests that match, until the function that it gives is called. */
-async function holdBack(page, pattern) {
-  let release;
-  const released = new Promise((resolve) => (release = resolve));
-  await page.route(pattern, (route) => released.then(() => route.continue()));
-  return release;
-}
 
 async function expectToStayPut(page, message, release) {
   const before = await restingTop(message);

@@ -5,6 +5,7 @@ import {
   NETWORK_DOWN,
   test,
 } from "./support/fixtures.js";
+import { holdBack } from "./support/network.js";
 
 test.describe("under default settings", () => {
   test.use({ serverEnv: { AUTH_STAND_IN: "" } });
@@ -41,6 +42,24 @@ test.describe("under default settings", () => {
     await button(page, "Continue").click();
     await expect(page.getByTestId("tab-profile")).toBeVisible();
   });
+});
+
+test("on a slow signal a second tap asks for no second code, and signing out of a wrong address starts afresh", async ({
+  openApp,
+}) => {
+  const page = await openApp(null);
+  await page.getByLabel("E-mail").fill("work@example.com");
+  await button(page, "Send me a code").click();
+  await page.getByLabel("Code").fill("000000");
+  const release = await holdBack(page, "**/auth/email/request");
+  await button(page, "Send a new code").click();
+  await expect(button(page, "Send a new code")).toBeDisabled();
+  release();
+  await expect(page.getByTestId("toast")).toContainText("on its way");
+
+  await button(page, "Sign in").click();
+  await button(page, "Sign out").click();
+  await expect(page.getByLabel("E-mail")).toHaveValue("");
 });
 
 test("an unreachable server keeps the session, and a refused token leads to Welcome", async ({

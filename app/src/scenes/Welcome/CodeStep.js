@@ -1,4 +1,5 @@
 import { codeVerifySchema } from "@lost-pet-map/core";
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native-paper";
 import Button from "~/components/Button";
@@ -24,8 +25,17 @@ export default function CodeStep({ email, onBack }) {
     async (values) =>
       beginSession(await api.post("/auth/email/verify", values)),
   );
-  const resend = () =>
-    requestCode(email).then(() => showToast(t("welcome.resent")), showError);
+  // Each new code ends the last, and an address gets only a few.
+  const [isResending, setResending] = useState(false);
+
+  async function resend() {
+    setResending(true);
+    await requestCode(email).then(
+      () => showToast(t("welcome.resent")),
+      showError,
+    );
+    setResending(false);
+  }
 
   return (
     <>
@@ -49,7 +59,7 @@ export default function CodeStep({ email, onBack }) {
       <Button loading={busy} onPress={submit}>
         {t("welcome.signIn")}
       </Button>
-      <Button mode="text" onPress={resend}>
+      <Button mode="text" loading={isResending} onPress={resend}>
         {t("welcome.resend")}
       </Button>
       <Button mode="text" onPress={onBack}>

@@ -18,6 +18,8 @@ export default function Welcome() {
   const styles = useStyles();
   const { phase, expired } = useSession();
   const [{ email, codeSent }, setProgress] = useState({ email: "" });
+  // The code is spent, so signing out from the name step leads back to the first.
+  if (codeSent && phase === "signedIn") setProgress({ email: "" });
 
   const online = useConnection((connection) => connection.online);
 
