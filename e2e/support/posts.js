@@ -31,16 +31,17 @@ export async function report(page, reason = "Scam") {
 }
 
 /**
- * Cuts the page off from the API and the socket, also across a reload. The app's own
- * files still load, as they do on a phone. Gives the function that ends the outage.
+ * Cuts the page and any other tab off from the API and the socket, also across a reload. The
+ * app's own files still load, as they do on a phone. Gives the function that ends the outage.
  */
 export async function loseSignal(page) {
   let isDown = true;
-  await page.route(
+  const browser = page.context();
+  await browser.route(
     ({ pathname }) => !pathname.startsWith("/app/"),
     (route) => (isDown ? route.abort() : route.continue()),
   );
-  await page.routeWebSocket(/socket\.io/, (socket) =>
+  await browser.routeWebSocket(/socket\.io/, (socket) =>
     isDown ? socket.close() : socket.connectToServer(),
   );
   await page.reload();

@@ -11,9 +11,15 @@ import { openAccountId } from "~/storage/account";
 import { restoreSession, useSession, useUser } from "~/stores/session";
 import { FONT_FILES } from "~/theme";
 import CrashGuard from "./CrashGuard";
+import OpenElsewhere from "./OpenElsewhere";
 import Providers from "./Providers";
 
 startCrashReports();
+
+function start() {
+  // Android can rebuild the screens of an app that is still running, with its session open.
+  if (!openAccountId()) restoreLanguage().finally(restoreSession);
+}
 
 function Root() {
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
@@ -21,12 +27,12 @@ function Root() {
   const hasName = useUser(({ user }) => Boolean(user?.displayName));
 
   useEffect(() => {
-    // Android can rebuild the screens of an app that is still running, with its session open.
-    if (!openAccountId()) restoreLanguage().finally(restoreSession);
+    start();
     return watchDevice();
   }, []);
 
   if (phase === "starting" || !(fontsLoaded || fontError)) return <Loading />;
+  if (phase === "elsewhere") return <OpenElsewhere onReturn={start} />;
   return phase === "signedIn" && hasName ? <Navigation /> : <Welcome />;
 }
 

@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createStackNavigator } from "@react-navigation/stack";
 import { useEffect, useMemo } from "react";
 import { useTranslation } from "react-i18next";
+import { useSession } from "~/stores/session";
 import { useTheme } from "~/theme";
 import { BASE_PATH, forgetEntryLink, linkOptions } from "./entryLink";
 import Header from "./Header";
@@ -50,7 +51,13 @@ function useNavigationTheme() {
 export default function Navigation() {
   const { t } = useTranslation();
   const theme = useNavigationTheme();
-  useEffect(() => forgetEntryLink, []);
+  useEffect(
+    () => () => {
+      // A tab that has given way to another comes back to the same screen.
+      if (useSession.getState().phase !== "elsewhere") forgetEntryLink();
+    },
+    [],
+  );
 
   return (
     <NavigationContainer

@@ -11,13 +11,18 @@ import {
   bindToAccount,
   closeAccount,
   eraseAccount,
+  followAccount,
   openAccount,
   openAccountId,
 } from "~/storage/account";
+import { claimStorage, onStorageClaimed } from "~/storage/claims";
 import { ACCOUNT_KEYS, SECRET_KEYS } from "~/storage/keys";
 import { readSecret, removeSecret, writeSecret } from "~/storage/secrets";
 
-/** `phase` is "starting", "signedOut" or "signedIn". `expired` says why Welcome shows. */
+/**
+ * `phase` is "starting", "signedOut", "signedIn", or "elsewhere" while another browser tab has
+ * the session. `expired` says why Welcome shows.
+ */
 export const useSession = create(() => ({ phase: "starting", expired: false }));
 
 /** The kind of outbox entry whose `payload.changes` are fields of the user. */
@@ -63,11 +68,14 @@ function goLive() {
   flushOutbox();
 }
 
-function leave({ expired }) {
-  useSession.setState({ phase: "signedOut", expired });
+function leave({ phase = "signedOut", expired = false } = {}) {
+  useSession.setState({ phase, expired });
   holdToken(null);
   closeAccount();
 }
+
+followAccount({ open: claimStorage });
+onStorageClaimed(() => openAccountId() && leave({ phase: "elsewhere" }));
 
 /** Opens the stored session without waiting for the server, which may be out of reach. */
 export async function restoreSession() {
@@ -78,9 +86,9 @@ export async function restoreSession() {
     await openAccount(sub);
     if (!useUser.getState().user) await setUser(await api.get("/users/me"));
     goLive();
-  } catch {
+  } catch (error) {
     // No token, a damaged one, or a secure store that throws after a reinstall.
-    leave({ expired: false });
+    if (error.code !== "cancelled") leave();
   }
 }
 
@@ -96,7 +104,7 @@ export async function beginSession({ token, user }) {
 
 /** Leaves the account and clears the device of all its data. */
 export async function forgetSession(userId = openAccountId()) {
-  leave({ expired: false });
+  leave();
   await Promise.all([removeToken(), eraseAccount(userId)]);
 }
 

@@ -2,6 +2,8 @@ export default {
   tagline: "Lost, found and adoptable pets near you.",
   expired:
     "Your session has ended. Sign in again: drafts and unsent messages are kept.",
+  elsewhere: "The app is open in another tab.",
+  useHere: "Use it here",
   email: "E-mail",
   emailHint: "We will send you a code. No password needed.",
   emailInvalid: "Enter an e-mail address, like name@example.com.",

@@ -2,6 +2,8 @@ export default {
   tagline: "Pets perdidos, encontrados e para adoção perto de você.",
   expired:
     "Sua sessão terminou. Entre de novo: rascunhos e mensagens não enviadas estão guardados.",
+  elsewhere: "O app está aberto em outra aba.",
+  useHere: "Usar aqui",
   email: "E-mail",
   emailHint: "Vamos enviar um código. Não precisa de senha.",
   emailInvalid: "Digite um e-mail, como nome@exemplo.com.",
