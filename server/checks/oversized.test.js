@@ -9,10 +9,16 @@ import { nextEvent, startServer } from "../src/testing/server.js";
 import { beginRequest } from "./support/raw-request.js";
 
 const JSON_BODY = { "content-type": "application/json" };
+const ENDLESS_JSON = { ...JSON_BODY, "transfer-encoding": "chunked" };
 const MULTIPART = { "content-type": "multipart/form-data; boundary=b" };
 const ENDLESS_UPLOAD = { ...MULTIPART, "transfer-encoding": "chunked" };
 const FILE_PART =
   'ffffffff\r\n--b\r\nContent-Disposition: form-data; name="file"; filename="a.jpg"\r\n\r\n';
+
+function trickle(t, { socket }) {
+  const timer = setInterval(() => socket.write(" "), 100);
+  t.after(() => clearInterval(timer));
+}
 
 // The bodies here never end, so an answer proves that the server did not wait to hold them.
 test("what is too large is refused before the rest of it arrives", async (t) => {
@@ -34,7 +40,7 @@ test("what is too large is refused before the rest of it arrives", async (t) => 
   await assertTooLarge(
     "payload_too_large",
     "POST /auth/email/request",
-    { ...JSON_BODY, "transfer-encoding": "chunked" },
+    ENDLESS_JSON,
     `ffffffff\r\n${pastLimit}`,
   );
   await assertTooLarge("payload_too_large", `GET /?${"q".repeat(20_000)}`);
@@ -83,10 +89,33 @@ test("a request that stalls or trickles is cut off unanswered, and a quiet socke
     beginRequest(member, "POST /posts", head),
     beginRequest(member, "POST /media", ENDLESS_UPLOAD),
   ]);
-  const trickle = setInterval(() => requests[0].socket.write(" "), 100);
-  t.after(() => clearInterval(trickle));
+  trickle(t, requests[0]);
 
   const answers = await Promise.all(requests.map(({ closed }) => closed));
   assert.deepEqual(answers, ["", "", ""]);
   assert.equal((await member.emit("post:watch", { ids: [] })).ok, true);
+  assert.doesNotMatch(server.printed.join(""), /request failed/);
+});
+
+test("an upload that waits its turn is not taken for a stalled one", async (t) => {
+  const server = await startServer(t, {}, { silenceMs: 1000 });
+  const member = await eventually(server.signIn);
+  const slow = await race(6, () =>
+    beginRequest(member, "POST /media", ENDLESS_UPLOAD),
+  );
+  for (const request of slow) {
+    request.socket.write(FILE_PART);
+    trickle(t, request);
+  }
+  await eventually(() => member.get("/users/me"));
+
+  // Padded past what the server reads ahead.
+  const queued = upload(member, Buffer.concat([await jpeg()], 1_000_000));
+  // Twice over, the server's patience with a silent client runs out.
+  for (let round = 0; round < 2; round++)
+    await (
+      await beginRequest(member, "POST /posts", ENDLESS_JSON)
+    ).closed;
+  for (const { socket } of slow) socket.destroy();
+  assert.equal((await queued).status, 201);
 });

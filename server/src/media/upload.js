@@ -19,6 +19,8 @@ function aFewPerUser(handler) {
     const queue = queues.get(id) ?? { size: 0, run: pLimit(UPLOADS_AT_ONCE) };
     queues.set(id, queue);
     queue.size += 1;
+    // The client's silence counts only while it is being read, not while it waits for us.
+    request.socket.setTimeout(0);
     return queue.run(handler, request, reply).finally(() => {
       if (--queue.size === 0) queues.delete(id);
     });
@@ -35,6 +37,7 @@ const notOneFile = () => invalidInput("file", "must be one multipart file");
 async function readFile(request) {
   // The parser would wait for ever on a request that was dropped in the queue.
   if (!request.isMultipart() || request.raw.destroyed) throw notOneFile();
+  request.socket.setTimeout(request.server.initialConfig.connectionTimeout);
   const part = await request.file().catch(() => null);
   if (part?.fieldname !== "file") throw notOneFile();
 
@@ -49,6 +52,7 @@ async function readFile(request) {
     throw notOneFile();
   }
   if (part.file.truncated) throw new Refusal("photo_too_large");
+  request.socket.setTimeout(0);
   return Buffer.concat(chunks);
 }
 

@@ -75,13 +75,13 @@ const FRAMEWORK_CODES = {
 /** Turns any error into the answer to give. Unexpected ones are logged and stay private. */
 export function toRefusal(error, log) {
   if (error instanceof Refusal) return error;
-  const outage = outageCode(error);
-  if (!outage && error.statusCode >= 400 && error.statusCode < 500) {
+  // First, since a client that drops in mid-body raises the same code as a lost database.
+  if (!error.outage && error.statusCode >= 400 && error.statusCode < 500) {
     const code = FRAMEWORK_CODES[error.statusCode] ?? "invalid_input";
     return new Refusal(code, { message: error.message });
   }
   log.error({ err: error }, "request failed");
-  return new Refusal(outage ?? "server_error");
+  return new Refusal(outageCode(error) ?? "server_error");
 }
 
 export function sendError(error, request, reply) {
