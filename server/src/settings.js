@@ -49,13 +49,21 @@ function findConflict(env) {
   const malformed = ["PUBLIC_URL", "SMTP_URL", "S3_URL"].find(
     (name) => env[name] && !URL.canParse(env[name]),
   );
-  return malformed && `${malformed} is not a valid URL`;
+  if (malformed)
+    return `${malformed} is not a valid URL; percent-encode any / ? or # in a password`;
+  // The web app, the photos and the public page all link from the root.
+  if (env.PUBLIC_URL && !/^\w+:\/\/[^/?#]+\/*$/.test(env.PUBLIC_URL))
+    return "PUBLIC_URL must be the site's root, with no path such as /app";
 }
 
 /** Reads the environment, and throws an error that names the setting that is wrong. */
 export function readSettings(environment) {
+  // A file saved on Windows leaves a carriage return on each value.
   const data = Object.fromEntries(
-    Object.entries(environment).filter(([, value]) => value !== ""),
+    SETTING_NAMES.map((name) => [
+      name,
+      String(environment[name] ?? "").trim(),
+    ]).filter(([, value]) => value !== ""),
   );
   const env = envSchema({ schema, data, env: false });
   const conflict = findConflict(env);

@@ -18,6 +18,15 @@ test("by default the server is local, with no stand-in and no trusted proxy", ()
   assert.equal(readSettings(PRODUCTION).publicUrl, "https://pets.example");
 });
 
+test("spaces and Windows line ends around a value change nothing", () => {
+  const clean = { ...PRODUCTION, DATA_DIR: "/srv/pets", TRUST_PROXY: "" };
+  const padded = Object.fromEntries(
+    Object.entries(clean).map(([name, value]) => [name, ` ${value} \r`]),
+  );
+  assert.deepEqual(readSettings(padded), readSettings(clean));
+  assert.throws(() => readSettings({ NODE_ENV: "production\r" }), /SMTP_URL/);
+});
+
 test("a wrong setting is named, and its value is not repeated", () => {
   for (const [name, environment] of [
     ["PORT", { PORT: "eighty" }],
@@ -25,6 +34,9 @@ test("a wrong setting is named, and its value is not repeated", () => {
     ["DATABASE_URL", { DATABASE_URL: "mysql://user:hunter2@db/pets" }],
     ["S3_URL", { S3_URL: "https://key:hunter2@store" }],
     ["PUBLIC_URL", { PUBLIC_URL: "pets.example" }],
+    ["PUBLIC_URL", { PUBLIC_URL: "https://pets.example/app/" }],
+    ["PUBLIC_URL", { PUBLIC_URL: "https://pets.example?from=mail" }],
+    ["percent-encode", { S3_URL: "https://key:hunter2/x@store/photos" }],
     ["AUTH_STAND_IN", { AUTH_STAND_IN: "true" }],
     ["AUTH_STAND_IN", { AUTH_STAND_IN: "1", HOST: "0.0.0.0" }],
     ["AUTH_STAND_IN", { AUTH_STAND_IN: "1", HOST: "127.0.0.1.example" }],

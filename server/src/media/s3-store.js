@@ -1,5 +1,6 @@
 import http from "node:http";
 import https from "node:https";
+import { unescape } from "node:querystring";
 import { buffer } from "node:stream/consumers";
 import { SECOND } from "@lost-pet-map/core";
 import { Client } from "minio";
@@ -37,8 +38,9 @@ export async function openS3Store(address) {
     port: Number(url.port) || undefined,
     useSSL,
     transport: withDeadline(useSSL ? https : http),
-    accessKey: decodeURIComponent(url.username),
-    secretKey: decodeURIComponent(url.password),
+    // Unlike decodeURIComponent, it bears a "%" that encodes nothing.
+    accessKey: unescape(url.username),
+    secretKey: unescape(url.password),
   });
   await ensureBucket(client, bucket).catch((cause) => {
     throw new Error(
