@@ -24,7 +24,10 @@ test("a place is found however it is typed", () => {
       "  SÃO  PAULO ",
       "São Paulo, SP",
       "sa\u0303o pau",
+      "S. Paulo",
+      "s paulo s",
     ],
+    "São Bernardo do Campo, São Paulo, Brazil": ["S.Bernardo do Campo"],
     "Recife, Pernambuco, Brazil": [
       "Recife, PE",
       "Recife/PE",
@@ -72,6 +75,9 @@ test("an address gives its city, and says that it is only the city", () => {
     "rua augusta 500 lisboa": "Lisboa",
     "Rua Silva Santos, São Paulo - SP, 01310-200": "São Paulo",
     "Boa Viagem, Recife": "Recife",
+    "Rua Augusta Lisboa": "Lisboa",
+    "Rua Direita Tiradentes MG": "Tiradentes",
+    "Rua Augusta 500, S. Paulo": "São Paulo",
     "7700 E Spring St, Long Beach, CA 90815": "Long Beach",
   };
   for (const [address, city] of Object.entries(cities)) {
@@ -85,6 +91,9 @@ test("what names no place finds none", () => {
     "",
     " ,;",
     "Rua Augusta",
+    "Rua Bela Cintra 200",
+    "Rua São João 100",
+    "Av. Presidente Vargas",
     "qzxqzx",
     "%",
     "🐕",

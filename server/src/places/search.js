@@ -26,7 +26,11 @@ const POINTS = {
   exactAndNear: 10,
 };
 
+// "S. Paulo". Alone or at the end, an "s" may be the start of any word.
+const SHORT_SAO = /(?<=^|[\s,])s[.\s]+(?=\p{L})/giu;
+
 const isNumber = (word) => /\d/.test(word);
+const isNear = (place, from) => from && distanceKm(from, place) <= NEAR_KM;
 
 /** Whether `words` all name the place's city, state or country. The last may be unfinished. */
 function qualifies(words, keys, { unfinished }) {
@@ -62,8 +66,12 @@ const wholeMatches = (words) =>
     return qualifies(match.after, keys, { unfinished: true }) ? match : [];
   });
 
+// With nothing to set it off, a street's last word would pass for some village abroad.
+const isLikelyMeant = ({ place, qualified }, from) =>
+  qualified || place.population >= LARGE_CITY || isNear(place, from);
+
 /** The city at the end of a street address, or else at its start. */
-function cityInAddress(parts) {
+function cityInAddress(parts, from) {
   const words = parts.flat();
   let count = 0;
   const partStarts = parts.map((part) => (count += part.length));
@@ -73,7 +81,9 @@ function cityInAddress(parts) {
   );
   const possible = later.filter((at) => !STREET_WORDS.has(words[at - 1]));
   for (const at of new Set([...likelier, ...possible])) {
-    const matches = wholeMatches(words.slice(at));
+    const matches = wholeMatches(words.slice(at)).filter(
+      (match) => likelier.includes(at) || isLikelyMeant(match, from),
+    );
     if (matches.length > 0) return matches;
   }
   return wholeMatches(parts[0]);
@@ -89,7 +99,7 @@ function withoutOutshoneAliases(matches) {
 }
 
 function score({ place, exact, qualified }, from) {
-  const near = from && distanceKm(from, place) <= NEAR_KM;
+  const near = isNear(place, from);
   const earned = {
     exact,
     qualified,
@@ -112,6 +122,7 @@ function present({ name, city, state, country, lat, lng }, language) {
 /** The places that `query` may mean, best first, for someone at the optional point `from`. */
 export function searchPlaces(query, { from, language = "en" } = {}) {
   const parts = query
+    .replace(SHORT_SAO, "São ")
     .split(/[,;/\n]|\s[-–]\s/)
     .map(wordsOf)
     .filter((part) => part.length > 0);
@@ -128,7 +139,7 @@ export function searchPlaces(query, { from, language = "en" } = {}) {
   // Aliases run to old and ceremonial names, so half of one counts only as a last resort.
   if (matches.length === 0) matches = begun;
   const cityOnly = matches.length === 0;
-  if (cityOnly) matches = cityInAddress(parts);
+  if (cityOnly) matches = cityInAddress(parts, from);
 
   const ranked = withoutOutshoneAliases(matches)
     .map((match) => ({ place: match.place, score: score(match, from) }))
