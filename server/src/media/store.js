@@ -1,5 +1,4 @@
 import { openFolderStore } from "./folder-store.js";
-import { openS3Store } from "./s3-store.js";
 
 export const fileNames = (id) => ({
   full: `${id}.jpg`,
@@ -23,5 +22,9 @@ export async function copyPhoto(source, target, id) {
  * Where the photos' bytes live: `put(name, bytes)` resolves once they are
  * durable, `get(name)` gives them or null, and `remove(name)` can be repeated.
  */
-export const openPhotoStore = ({ s3Url, dataDir }) =>
-  s3Url ? openS3Store(s3Url) : openFolderStore(dataDir);
+export async function openPhotoStore({ s3Url, dataDir }) {
+  if (!s3Url) return openFolderStore(dataDir);
+  // Its client is among the slowest modules to load.
+  const { openS3Store } = await import("./s3-store.js");
+  return openS3Store(s3Url);
+}
