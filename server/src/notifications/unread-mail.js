@@ -3,6 +3,7 @@ import { SECOND, UNREAD_MAIL_DELAY_MS } from "@lost-pet-map/core";
 import { sql } from "kysely";
 import { eitherHasBlocked } from "../accounts/index.js";
 import { asIdSet, asTable, lockRows } from "../database/sets.js";
+import { WEB_APP_PATH } from "../plugins/web-app.js";
 
 const MAIL_JOB = "unread-mail";
 const SWEEP_EVERY_MS = 10 * SECOND;
@@ -129,7 +130,7 @@ export function mailAboutUnread(app) {
       // Lets a mailbox drop the copy sent after a crash between sending and recording it.
       messageId: `<${channelId}.${seq}@${new URL(base).hostname}>`,
       ...UNREAD_MAIL[recipient.language ?? "en"](
-        `${base}/app/chats/${channelId}`,
+        `${base}${WEB_APP_PATH}/chats/${channelId}`,
       ),
     });
   });
