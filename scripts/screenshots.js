@@ -1,9 +1,10 @@
 // Draws docs/screenshots.png from the real app, on the demo's sample posts.
 import { chromium } from "@playwright/test";
 import sharp from "sharp";
-import { newPhone, SAO_PAULO } from "../e2e/support/phone.js";
+import { newPhone } from "../e2e/support/phone.js";
 import { goOnline, openChat } from "../server/src/testing/chat.js";
 import { spawnServer } from "../server/src/testing/process.js";
+import { SAO_PAULO } from "../server/src/testing/sao-paulo.js";
 import { signIn } from "../server/src/testing/server.js";
 import { findChromium, installBrowser } from "./steps/browser.js";
 import { inRoot } from "./steps/run.js";

@@ -1,6 +1,7 @@
 import { test as base, expect } from "@playwright/test";
+import { SAO_PAULO } from "../../server/src/testing/sao-paulo.js";
 import { startServer } from "../../server/src/testing/server.js";
-import { newPhone, SAO_PAULO } from "./phone.js";
+import { newPhone } from "./phone.js";
 
 export { expectAccessible } from "./access.js";
 export { expect, SAO_PAULO };

@@ -1,4 +1,4 @@
-export const SAO_PAULO = { lat: -23.5505, lng: -46.6333 };
+import { SAO_PAULO } from "../../server/src/testing/sao-paulo.js";
 
 /** A browser context the size of a phone, signed in unless `member` is null. */
 export const newPhone = (

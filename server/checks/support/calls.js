@@ -6,8 +6,7 @@ import {
   publishPost,
   uploadPhoto,
 } from "../../src/testing/posts.js";
-
-const HERE = { lat: -23.55, lng: -46.63 };
+import { SAO_PAULO } from "../../src/testing/sao-paulo.js";
 
 /** An owner with a visible and a hidden post, and a partner who has sent them a photo. */
 export async function setScene(server) {
@@ -58,7 +57,7 @@ const INPUTS = {
   "GET /media/:id (in a chat)": ({ chatPhoto }) => onPhoto(chatPhoto),
   "GET /media/:id (unused)": async ({ owner }) =>
     onPhoto(await uploadPhoto(owner)),
-  "GET /posts": withQuery(HERE),
+  "GET /posts": withQuery(SAO_PAULO),
   "POST /posts": async ({ owner }, caller) => ({
     body: await postBody(caller).catch(() => postBody(owner)),
   }),
@@ -73,8 +72,8 @@ const INPUTS = {
   "GET /p/:id (hidden)": onHidden,
   "POST /moderation/posts/:id/restore": onHidden,
   "POST /moderation/posts/:id/remove": onHidden,
-  "GET /geo/search": withQuery({ q: "Recife", ...HERE }),
-  "GET /geo/reverse": withQuery(HERE),
+  "GET /geo/search": withQuery({ q: "Recife", ...SAO_PAULO }),
+  "GET /geo/reverse": withQuery(SAO_PAULO),
   "GET /geo/labels": withQuery({ south: -9, west: -36, north: -7, east: -34 }),
   "POST /conversations": ({ post }) => ({ body: { postId: post.id } }),
   "GET /conversations/:id": ({ channelId }) => on(channelId),
@@ -84,7 +83,7 @@ const INPUTS = {
   }),
   "EMIT channel:read": ({ channelId }) => ({ body: { channelId, seq: 1 } }),
   "EMIT channel:typing": ({ channelId }) => ({ body: { channelId } }),
-  "EMIT area:watch": withBody(HERE),
+  "EMIT area:watch": withBody(SAO_PAULO),
   "EMIT link:check": withBody({}),
   "EMIT post:watch": ({ post }) => ({ body: { ids: [post.id] } }),
 };

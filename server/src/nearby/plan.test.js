@@ -1,17 +1,16 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { travel } from "@lost-pet-map/core";
+import { SAO_PAULO } from "../testing/sao-paulo.js";
 import { cellOf } from "./cells.js";
 import { POSTS_PER_SAMPLE } from "./density.js";
 import { planSearch } from "./plan.js";
-
-const CITY = { lat: -23.55, lng: -46.63 };
 
 /** The sample of a city that holds `posts`, evenly spread over 15 km around its centre. */
 function sampleOfCity(posts) {
   const length = posts / POSTS_PER_SAMPLE;
   return Float64Array.from({ length }, (_, n) =>
-    cellOf(travel(CITY, 15 * Math.sqrt(n / length), n * 137.508)),
+    cellOf(travel(SAO_PAULO, 15 * Math.sqrt(n / length), n * 137.508)),
   ).sort();
 }
 
@@ -19,7 +18,7 @@ test("a search reads a few pages of posts, however many its circle holds", () =>
   for (const posts of [8000, 800_000]) {
     const sample = sampleOfCity(posts);
     for (const kmFromCentre of [0, 14, 20, 60]) {
-      const area = { ...travel(CITY, kmFromCentre, 40), radiusKm: 100 };
+      const area = { ...travel(SAO_PAULO, kmFromCentre, 40), radiusKm: 100 };
       const { ranges } = planSearch(area, sample, 201, 9);
       const read =
         POSTS_PER_SAMPLE *

@@ -18,11 +18,11 @@ import {
   LONG_BEACH,
   needsRealData,
 } from "../testing/real-data.js";
+import { SAO_PAULO } from "../testing/sao-paulo.js";
 import { seedMember, seedPosts } from "../testing/seed.js";
 import { startServer } from "../testing/server.js";
 
 const SEED = 20240105;
-const SAO_PAULO = { lat: -23.5505, lng: -46.6333 };
 const AWKWARD_PLACES = [
   SAO_PAULO,
   { lat: -17, lng: 180 },

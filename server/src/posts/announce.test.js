@@ -2,9 +2,9 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { hidePost, rule, signInModerator } from "../testing/moderation.js";
 import { publishPost } from "../testing/posts.js";
+import { SAO_PAULO } from "../testing/sao-paulo.js";
 import { connectSocket, startServer } from "../testing/server.js";
 
-const SAO_PAULO = { lat: -23.5505, lng: -46.6333 };
 const RECIFE = { lat: -8.0539, lng: -34.8811 };
 const LISBON = { lat: 38.72, lng: -9.14 };
 

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import fs from "node:fs/promises";
 import path from "node:path";
 import sharp from "sharp";
+import { SAO_PAULO } from "./sao-paulo.js";
 
 /** A plain picture. */
 export const jpeg = ({
@@ -39,8 +40,7 @@ export const postBody = async (member, overrides = {}) => ({
   traits: ["collar"],
   description: "Slipped her lead by the park gate.",
   eventDate: "2024-01-05",
-  lat: -23.5505,
-  lng: -46.6333,
+  ...SAO_PAULO,
   photoUrls: overrides.photoUrls ?? [await uploadPhoto(member)],
   ...overrides,
 });
