@@ -12,6 +12,8 @@ import { needsPostgres, startInstallation } from "./support/installation.js";
 import { startLink } from "./support/link.js";
 
 const TWO = () => [{}, {}];
+// A server misses only one that it has heard from, and the first hears the second start.
+const IN_TURN = { inTurn: true };
 const on = ({ origin }, member) => ({
   ...member,
   ...apiClient(origin, member.token),
@@ -73,22 +75,23 @@ describe("two servers", { ...needsPostgres, concurrency: 2 }, () => {
   });
 
   test("killing one loses nothing, and the other's apps catch up", async (t) => {
-    const { servers, addLoad } = await startInstallation(t, TWO);
-    const bystander = await goOnline(await signIn(servers[1].origin));
+    const { servers, addLoad } = await startInstallation(t, TWO, IN_TURN);
+    const [survivor, victim] = servers;
+    const bystander = await goOnline(await signIn(survivor.origin));
     const load = addLoad();
     await load.progress(250);
     const caughtUp = sentToCatchUp(bystander);
-    await servers[0].stop("SIGKILL");
+    await victim.stop("SIGKILL");
     await load.progress(60);
     await load.stop();
     await caughtUp;
-    await servers[0].start();
+    await victim.start();
     t.diagnostic(await load.verify());
   });
 
   test("a crash of PostgreSQL loses nothing, and both recover", async (t) => {
     const postgres = await startPostgres();
-    const starting = startInstallation(t, TWO, postgres.url);
+    const starting = startInstallation(t, TWO, { postgresUrl: postgres.url });
     const { servers, addLoad } = await starting.finally(() =>
       t.after(postgres.stop),
     );
@@ -109,11 +112,12 @@ describe("two servers", { ...needsPostgres, concurrency: 2 }, () => {
 
   test("when one loses the database, no app on either is left stale", async (t) => {
     let link;
-    const { servers } = await startInstallation(t, async (env, atEnd) => {
+    async function settings(env, atEnd) {
       link = await startLink(env.DATABASE_URL);
       atEnd(link.close);
       return [{}, { DATABASE_URL: link.url }];
-    });
+    }
+    const { servers } = await startInstallation(t, settings, IN_TURN);
     const [healthy, cutOff] = servers;
     const leaver = await goOnline(await signIn(cutOff.origin));
     const bystander = await goOnline(await signIn(healthy.origin));

@@ -1,6 +1,5 @@
 import { spawnServer } from "../../src/testing/process.js";
 import { createScratchStorage } from "../../src/testing/server.js";
-import { freePorts } from "../../src/testing/services.js";
 import { startLoad } from "./load.js";
 
 export const needsPostgres = {
@@ -8,10 +7,14 @@ export const needsPostgres = {
 };
 
 /**
- * Server processes on one scratch storage, all started at the same moment and gone
+ * Server processes on one scratch storage, started at the same moment or `inTurn`, and gone
  * when `t` ends. `settings(env)` gives a list with each one's changes to the environment.
  */
-export async function startInstallation(t, settings = () => [{}], postgresUrl) {
+export async function startInstallation(
+  t,
+  settings = () => [{}],
+  { postgresUrl, inTurn } = {},
+) {
   const storage = await createScratchStorage(postgresUrl);
   const env = {
     ...storage.env,
@@ -24,21 +27,18 @@ export async function startInstallation(t, settings = () => [{}], postgresUrl) {
     for (const cleanup of cleanups) await cleanup();
   });
 
-  const changes = await settings(env, atEnd);
-  const ports = await freePorts(changes.length);
-  const servers = await Promise.all(
-    ports.map(async (PORT, at) => {
-      const server = {
-        start: async () =>
-          Object.assign(
-            server,
-            await spawnServer({ ...env, PORT, ...changes[at] }),
-          ),
-      };
-      atEnd(() => server.stop?.("SIGKILL"));
-      return server.start();
-    }),
-  );
+  const servers = (await settings(env, atEnd)).map((changes) => {
+    const server = {
+      async start() {
+        const PORT = server.origin ? new URL(server.origin).port : "0";
+        Object.assign(server, await spawnServer({ ...env, PORT, ...changes }));
+      },
+    };
+    atEnd(() => server.stop?.("SIGKILL"));
+    return server;
+  });
+  if (inTurn) for (const server of servers) await server.start();
+  else await Promise.all(servers.map((server) => server.start()));
   return {
     servers,
     env,

@@ -94,25 +94,12 @@ test("a suspension ends sign-ins and sockets, and takes the posts off open maps"
   );
 });
 
-test("a backup made while photos come and go restores whole, and is private", async (t) => {
-  const { server, member, admin, backupFolder } = await setUp(t, EMBEDDED);
-  const [changing, settled] = await race(2, () => publishPost(member));
-  let backingUp = true;
-  const backup = admin("backup", backupFolder).finally(
-    () => (backingUp = false),
-  );
-  for (let edits = 0; backingUp && edits < 250; edits++) {
-    await member.patch(`/posts/${changing.id}`, {
-      photoUrls: [await uploadPhoto(member)],
-    });
-  }
-  await backup;
-  for (const name of ["", "database.sqlite"])
-    assert.equal(
-      (await fs.stat(path.join(backupFolder, name))).mode & 0o077,
-      0,
-    );
-
+/** Checks a backup of a member's two posts, of which `settled` did not change meanwhile. */
+async function assertRestoresWhole(
+  t,
+  { server, member, backupFolder },
+  settled,
+) {
   await t.test("the restored server", async (t) => {
     const restored = await startServer(t, {
       ...EMBEDDED,
@@ -136,6 +123,48 @@ test("a backup made while photos come and go restores whole, and is private", as
     );
     assert.equal((await storedPhotoFiles(restored)).length, 2 * photos.length);
   });
+}
+
+test("a backup made while the server writes restores whole, and is private", async (t) => {
+  const setting = await setUp(t, EMBEDDED);
+  const { member, admin, backupFolder } = setting;
+  const [changing, settled] = await race(2, () => publishPost(member));
+  let backingUp = true;
+  const backup = admin("backup", backupFolder).finally(
+    () => (backingUp = false),
+  );
+  for (let edits = 0; backingUp && edits < 250; edits++) {
+    await uploadPhoto(member);
+    await member.patch(`/posts/${changing.id}`, { color: `shade ${edits}` });
+  }
+  await backup;
+  for (const name of ["", "database.sqlite"])
+    assert.equal(
+      (await fs.stat(path.join(backupFolder, name))).mode & 0o077,
+      0,
+    );
+  await assertRestoresWhole(t, setting, settled);
+});
+
+test("so does one whose photos are replaced just as it comes to copy them", async (t) => {
+  const setting = await setUp(t, EMBEDDED);
+  const { member, env, backupFolder } = setting;
+  const [changing, settled] = await race(2, () => publishPost(member));
+  let [photo] = changing.photoUrls;
+  // Once before it has copied anything of the photo, and once half-way.
+  const endings = [".jpg", ".thumb.jpg"];
+  const { readFile } = fs;
+  t.mock.method(fs, "readFile", async (file, ...rest) => {
+    if (`${file}`.endsWith(path.basename(photo) + endings[0])) {
+      endings.shift();
+      photo = await uploadPhoto(member);
+      await member.patch(`/posts/${changing.id}`, { photoUrls: [photo] });
+    }
+    return readFile(file, ...rest);
+  });
+  await runAdminCommand(["backup", backupFolder], env);
+  assert.deepEqual(endings, []);
+  await assertRestoresWhole(t, setting, settled);
 });
 
 test("a backup says so when the store has lost a photo", async (t) => {

@@ -157,6 +157,8 @@ test("a user starts at most 100 conversations in 24 hours", async (t) => {
 test("the list costs as many queries for 500 chats as for 5", async (t) => {
   const { server, owner, finder } = await startChat(t);
   const { db } = server.app;
+  // The new post's alerts may still be making queries.
+  await server.app.jobs.runDue();
   const queries = t.mock.method(db.getExecutor(), "executeQuery");
   const costs = [];
   for (const [first, last] of [

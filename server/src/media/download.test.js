@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { DAY } from "@lost-pet-map/core";
+import { DAY, MINUTE } from "@lost-pet-map/core";
 import { assertRefused } from "../testing/answers.js";
 import { hidePost, rule, signInModerator } from "../testing/moderation.js";
 import {
@@ -10,6 +10,7 @@ import {
 } from "../testing/posts.js";
 import { connectSocket, startServer } from "../testing/server.js";
 import { thumbnailUrl } from "./index.js";
+import { DELETE_FILES_JOB } from "./photos.js";
 
 async function setUp(t) {
   const server = await startServer(t);
@@ -97,10 +98,10 @@ test("an avatar is public, is one's own upload, and replaces the last one", asyn
 test("files whose deletion was cut short go after a restart", async (t) => {
   const { server, uploader } = await setUp(t);
   const post = await publishPost(uploader);
-  // As if the server died between the commit and the deletion.
-  Object.assign(server.app.jobs, { runKind() {}, runDue: async () => {} });
+  server.app.jobs.define(DELETE_FILES_JOB, () => assert.fail("cut short"));
   await uploader.delete(`/posts/${post.id}`);
   assert.equal((await storedPhotoFiles(server)).length, 2);
   await server.restart();
+  server.advance(MINUTE);
   assert.deepEqual(await storedPhotoFiles(server), []);
 });

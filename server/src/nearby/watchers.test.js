@@ -90,7 +90,10 @@ test(
         await watch(t, member, POLE),
       ];
       const [post] = await seedPosts(server.app, [HOME]);
+      // Two broadcasts between servers may pass each other, so the end is sent after this arrives.
+      const news = nextEvent(watchers[0].socket, "news");
       emitToWatchers(server.app, { points: [HOME, HOME] }, "news", post.id);
+      await news;
 
       assert.deepEqual(await heardBy(server.app, watchers), [[post.id], []]);
       const { body } = await apiClient(origin, member.token).get(

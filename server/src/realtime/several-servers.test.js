@@ -73,6 +73,8 @@ test(
           return app.jobs.runDue();
         }),
       );
+      // One's poll may have claimed the e-mail that the other queued.
+      for (const { app } of [server, second]) await app.jobs.runDue();
       const mails = [...server.printed, ...second.printed].filter((text) =>
         text.startsWith(`Mail to ${owner.email}`),
       );
