@@ -8,7 +8,7 @@ import { outageCode } from "../src/plugins/outages.js";
 import { assertRefused } from "../src/testing/answers.js";
 import { eventually } from "../src/testing/eventually.js";
 import { jpeg, publishPost, upload } from "../src/testing/posts.js";
-import { signIn, startServer } from "../src/testing/server.js";
+import { embeddedRunOnly, signIn, startServer } from "../src/testing/server.js";
 import { freePorts } from "../src/testing/services.js";
 import { needsPostgres, startInstallation } from "./support/installation.js";
 import { startLink } from "./support/link.js";
@@ -48,7 +48,11 @@ async function readsGoOnAndWritesFail(member, post) {
 
 test(
   "when no file can grow, writes get a 507 and then heal",
-  { skip: !works("prlimit", "--version") && "needs Linux's prlimit" },
+  {
+    skip:
+      embeddedRunOnly.skip ||
+      (!works("prlimit", "--version") && "needs Linux's prlimit"),
+  },
   async (t) => {
     const installation = await startInstallation(t, () => [EMBEDDED]);
     const [{ pid }] = installation.servers;

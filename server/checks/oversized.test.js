@@ -5,7 +5,11 @@ import { assertRefused, race } from "../src/testing/answers.js";
 import { goOnline } from "../src/testing/chat.js";
 import { eventually } from "../src/testing/eventually.js";
 import { jpeg, upload } from "../src/testing/posts.js";
-import { nextEvent, startServer } from "../src/testing/server.js";
+import {
+  embeddedRunOnly,
+  nextEvent,
+  startServer,
+} from "../src/testing/server.js";
 import { beginRequest } from "./support/raw-request.js";
 
 const JSON_BODY = { "content-type": "application/json" };
@@ -80,42 +84,52 @@ test("a user's burst of uploads waits its turn, and dropped ones free their plac
   assert.equal((await queued).status, 201);
 });
 
-test("a request that stalls or trickles is cut off unanswered, and a quiet socket is not", async (t) => {
-  const server = await startServer(t, {}, { silenceMs: 1000 });
-  const member = await eventually(async () => goOnline(await server.signIn()));
-  const head = { ...JSON_BODY, "content-length": 60_000 };
-  const requests = await Promise.all([
-    beginRequest(member, "POST /posts", head),
-    beginRequest(member, "POST /posts", head),
-    beginRequest(member, "POST /media", ENDLESS_UPLOAD),
-  ]);
-  trickle(t, requests[0]);
+test(
+  "a request that stalls or trickles is cut off unanswered, and a quiet socket is not",
+  embeddedRunOnly,
+  async (t) => {
+    const server = await startServer(t, {}, { silenceMs: 1000 });
+    const member = await eventually(async () =>
+      goOnline(await server.signIn()),
+    );
+    const head = { ...JSON_BODY, "content-length": 60_000 };
+    const requests = await Promise.all([
+      beginRequest(member, "POST /posts", head),
+      beginRequest(member, "POST /posts", head),
+      beginRequest(member, "POST /media", ENDLESS_UPLOAD),
+    ]);
+    trickle(t, requests[0]);
 
-  const answers = await Promise.all(requests.map(({ closed }) => closed));
-  assert.deepEqual(answers, ["", "", ""]);
-  assert.equal((await member.emit("post:watch", { ids: [] })).ok, true);
-  assert.doesNotMatch(server.printed.join(""), /request failed/);
-});
+    const answers = await Promise.all(requests.map(({ closed }) => closed));
+    assert.deepEqual(answers, ["", "", ""]);
+    assert.equal((await member.emit("post:watch", { ids: [] })).ok, true);
+    assert.doesNotMatch(server.printed.join(""), /request failed/);
+  },
+);
 
-test("an upload that waits its turn is not taken for a stalled one", async (t) => {
-  const server = await startServer(t, {}, { silenceMs: 1000 });
-  const member = await eventually(server.signIn);
-  const slow = await race(6, () =>
-    beginRequest(member, "POST /media", ENDLESS_UPLOAD),
-  );
-  for (const request of slow) {
-    request.socket.write(FILE_PART);
-    trickle(t, request);
-  }
-  await eventually(() => member.get("/users/me"));
+test(
+  "an upload that waits its turn is not taken for a stalled one",
+  embeddedRunOnly,
+  async (t) => {
+    const server = await startServer(t, {}, { silenceMs: 1000 });
+    const member = await eventually(server.signIn);
+    const slow = await race(6, () =>
+      beginRequest(member, "POST /media", ENDLESS_UPLOAD),
+    );
+    for (const request of slow) {
+      request.socket.write(FILE_PART);
+      trickle(t, request);
+    }
+    await eventually(() => member.get("/users/me"));
 
-  // Padded past what the server reads ahead.
-  const queued = upload(member, Buffer.concat([await jpeg()], 1_000_000));
-  // Twice over, the server's patience with a silent client runs out.
-  for (let round = 0; round < 2; round++)
-    await (
-      await beginRequest(member, "POST /posts", ENDLESS_JSON)
-    ).closed;
-  for (const { socket } of slow) socket.destroy();
-  assert.equal((await queued).status, 201);
-});
+    // Padded past what the server reads ahead.
+    const queued = upload(member, Buffer.concat([await jpeg()], 1_000_000));
+    // Twice over, the server's patience with a silent client runs out.
+    for (let round = 0; round < 2; round++)
+      await (
+        await beginRequest(member, "POST /posts", ENDLESS_JSON)
+      ).closed;
+    for (const { socket } of slow) socket.destroy();
+    assert.equal((await queued).status, 201);
+  },
+);

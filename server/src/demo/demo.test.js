@@ -5,46 +5,50 @@ import path from "node:path";
 import { test } from "node:test";
 import { fileURLToPath } from "node:url";
 import { spawnServer } from "../testing/process.js";
-import { apiClient, signIn } from "../testing/server.js";
+import { apiClient, embeddedRunOnly, signIn } from "../testing/server.js";
 
-test("the demo fills each region once, and leaves nothing behind", async (t) => {
-  const scratch = await fs.mkdtemp(path.join(os.tmpdir(), "lost-pet-map-"));
-  t.after(() => fs.rm(scratch, { recursive: true }));
-  const demo = await spawnServer(
-    {
-      TMPDIR: scratch,
-      DATA_DIR: path.join(scratch, "real"),
-      DATABASE_URL: "not even an address",
-    },
-    fileURLToPath(new URL("serve.js", import.meta.url)),
-  );
-  t.after(() => demo.stop());
-  const member = await signIn(demo.origin);
-  const search = async (query) =>
-    (await member.get(`/posts?${query}`)).body.posts;
+test(
+  "the demo fills each region once, and leaves nothing behind",
+  embeddedRunOnly,
+  async (t) => {
+    const scratch = await fs.mkdtemp(path.join(os.tmpdir(), "lost-pet-map-"));
+    t.after(() => fs.rm(scratch, { recursive: true }));
+    const demo = await spawnServer(
+      {
+        TMPDIR: scratch,
+        DATA_DIR: path.join(scratch, "real"),
+        DATABASE_URL: "not even an address",
+      },
+      fileURLToPath(new URL("serve.js", import.meta.url)),
+    );
+    t.after(() => demo.stop());
+    const member = await signIn(demo.origin);
+    const search = async (query) =>
+      (await member.get(`/posts?${query}`)).body.posts;
 
-  const [posts, again] = await Promise.all(
-    [1, 2].map(() => search("lat=38.72&lng=-9.14")),
-  );
-  assert.deepEqual(again, posts);
-  const wider = await search("lat=38.72&lng=-9.14&radiusKm=100");
-  assert.equal(
-    new Set(wider.map((post) => post.category + post.species)).size,
-    9,
-  );
-  assert.ok(posts.some((post) => post.status === "found"));
-  assert.ok(wider.length > posts.length);
-  assert.ok((await search("lat=-30&lng=-20")).length > 30);
+    const [posts, again] = await Promise.all(
+      [1, 2].map(() => search("lat=38.72&lng=-9.14")),
+    );
+    assert.deepEqual(again, posts);
+    const wider = await search("lat=38.72&lng=-9.14&radiusKm=100");
+    assert.equal(
+      new Set(wider.map((post) => post.category + post.species)).size,
+      9,
+    );
+    assert.ok(posts.some((post) => post.status === "found"));
+    assert.ok(wider.length > posts.length);
+    assert.ok((await search("lat=-30&lng=-20")).length > 30);
 
-  const picture = await apiClient(demo.origin).get(posts[0].thumbnailUrl);
-  assert.equal(picture.status, 200);
-  const { owner } = (await member.get(`/posts/${posts[0].id}`)).body;
-  assert.equal(owner.displayName, "Sample account 1");
-  assert.equal(
-    (await signIn(demo.origin, null, "sample1@example.com")).id,
-    owner.id,
-  );
+    const picture = await apiClient(demo.origin).get(posts[0].thumbnailUrl);
+    assert.equal(picture.status, 200);
+    const { owner } = (await member.get(`/posts/${posts[0].id}`)).body;
+    assert.equal(owner.displayName, "Sample account 1");
+    assert.equal(
+      (await signIn(demo.origin, null, "sample1@example.com")).id,
+      owner.id,
+    );
 
-  await demo.stop();
-  assert.deepEqual(await fs.readdir(scratch), []);
-});
+    await demo.stop();
+    assert.deepEqual(await fs.readdir(scratch), []);
+  },
+);

@@ -43,7 +43,16 @@ function bruteForce(rows, query, blocked = []) {
     (date !== null && date >= (since ?? date) && date <= (until ?? date));
   const kept = rows
     .filter((row) => isOnMap(row) && !blocked.includes(row.ownerId))
-    .filter(inDates);
+    .filter(inDates)
+    // Copying whole rows would take most of the test's time.
+    .map(({ id, category, species, lat, lng, createdAt }) => ({
+      id,
+      category,
+      species,
+      lat,
+      lng,
+      createdAt,
+    }));
   const all = selectNearby(kept, query);
   return { ids: idsOf(all.slice(0, 200)), truncated: all.length > 200 };
 }

@@ -8,6 +8,12 @@ import { io } from "socket.io-client";
 import { buildServer } from "../build-server.js";
 import { readSettings } from "../settings.js";
 
+/** Options for a slow test that PostgreSQL has no part in, and that would only run twice. */
+export const embeddedRunOnly = {
+  skip:
+    Boolean(process.env.TEST_DATABASE_URL) && "runs without TEST_DATABASE_URL",
+};
+
 const uniqueName = () => `t${randomBytes(6).toString("hex")}`;
 
 async function administer(serverUrl, statement) {

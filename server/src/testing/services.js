@@ -35,13 +35,14 @@ async function postgresTools(folder) {
   };
 }
 
-/** Gives its `url`. `crash()` ends it as a power cut would, and `start()` brings it back. */
+/** Gives its `url`. `crash()` ends it with no checkpoint, and `start()` brings it back. */
 export async function startPostgres() {
   const folder = scratchFolder();
   const tool = await postgresTools(folder);
   const [port] = await freePorts(1);
   await tool("initdb", "-Upets", "-Atrust", "-EUTF8", "--locale=C", "-N");
-  const options = `-h 127.0.0.1 -p ${port} -k "" -N 300`;
+  // Without fsync (-F) it still survives its own crash, and each test's database comes and goes faster.
+  const options = `-h 127.0.0.1 -p ${port} -k "" -N 300 -F`;
   const start = () => tool("pg_ctl", "start", "-l", "log", "-o", options);
   const crash = () => tool("pg_ctl", "stop", "-m", "immediate");
   await start();

@@ -1,0 +1,3 @@
+import { importTests } from "./import-tests.js";
+
+await importTests("checks");
