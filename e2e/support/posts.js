@@ -38,7 +38,7 @@ export async function loseSignal(page) {
   let isDown = true;
   const browser = page.context();
   await browser.route(
-    ({ pathname }) => !pathname.startsWith("/app/"),
+    ({ pathname }) => !pathname.startsWith("/app"),
     (route) => (isDown ? route.abort() : route.continue()),
   );
   await browser.routeWebSocket(/socket\.io/, (socket) =>
