@@ -21,13 +21,8 @@ axiosRetry(client, {
 });
 
 // An answer meant for one account must never land in the next one's stores.
-let sessionEnd = new AbortController();
-followAccount({
-  close() {
-    sessionEnd.abort();
-    sessionEnd = new AbortController();
-  },
-});
+const running = new Set();
+followAccount({ close: () => running.forEach((stopper) => stopper.abort()) });
 
 function toServerError(error) {
   if (axios.isCancel(error)) return new ServerError({ code: "cancelled" });
@@ -39,13 +34,14 @@ function toServerError(error) {
     : new ServerError({ code: "offline" });
 }
 
-async function call(config) {
+async function call({ stopper = new AbortController(), ...config }) {
   const token = currentToken();
+  running.add(stopper);
   try {
     const { data } = await client.request({
       ...config,
       headers: { ...authHeaders(), ...config.headers },
-      signal: sessionEnd.signal,
+      signal: stopper.signal,
       // Throws on a portal's HTML page, which would otherwise pass for a success.
       responseType: "json",
       transitional: { silentJSONParsing: false },
@@ -57,10 +53,12 @@ async function call(config) {
     if (error.code === "unauthorized" && token && token === currentToken())
       tokenRefused.emit();
     throw error;
+  } finally {
+    running.delete(stopper);
   }
 }
 
-/** Each call gives the answer's body, or throws a ServerError. */
+/** Each call gives the answer's body, or throws a ServerError. `config.stopper` can abort it. */
 export const api = {
   get: (url, params) => call({ method: "get", url, params }),
   post: (url, data = {}, config) =>

@@ -9,11 +9,11 @@ import {
   openAccountId,
 } from "~/storage/account";
 import { ACCOUNT_KEYS } from "~/storage/keys";
-import { filePart, keepFile, removeFolder } from "./files";
+import { filePart, keepFile, removeFile, removeFolder } from "./files";
 import PhotoError from "./PhotoError";
 import { resizeToJpeg } from "./resize";
 
-export { fileUri as localPhotoUri, removeFile as discardPhoto } from "./files";
+export { fileUri as localPhotoUri } from "./files";
 
 const QUALITY = 0.8;
 // A photo of 400 kB takes this long at 18 kbit/s.
@@ -107,17 +107,33 @@ export const recoverPickedPhotos = async (options) =>
     options,
   );
 
+// By ref: the way to stop an upload that is under way.
+const stoppers = new Map();
+
 /** Gives the photo's url on the server. `onProgress` hears a share from 0 to 1. */
 export async function uploadPhoto(ref, { onProgress } = {}) {
-  const part = await filePart(ref);
-  if (!part) throw new PhotoError("photo_missing");
-  const body = new FormData();
-  body.append("file", part);
-  const { url } = await api.post("/media", body, {
-    // Unnamed, axios would label it a URL-encoded form, which Android refuses to send.
-    headers: { "Content-Type": "multipart/form-data" },
-    timeout: UPLOAD_TIMEOUT_MS,
-    onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),
-  });
-  return url;
+  const stopper = new AbortController();
+  stoppers.set(ref, stopper);
+  try {
+    const part = await filePart(ref);
+    if (!part) throw new PhotoError("photo_missing");
+    const body = new FormData();
+    body.append("file", part);
+    const { url } = await api.post("/media", body, {
+      stopper,
+      // Unnamed, axios would label it a URL-encoded form, which Android refuses to send.
+      headers: { "Content-Type": "multipart/form-data" },
+      timeout: UPLOAD_TIMEOUT_MS,
+      onUploadProgress: ({ progress = 0 }) => onProgress?.(progress),
+    });
+    return url;
+  } finally {
+    stoppers.delete(ref);
+  }
+}
+
+/** Also ends its upload, which on a weak signal would hold up what waits behind it for minutes. */
+export function discardPhoto(ref) {
+  stoppers.get(ref)?.abort();
+  return removeFile(ref);
 }

@@ -108,6 +108,18 @@ test("a message sent once the conversation exists does not overtake the one that
   await until(() => expect(owner.texts()).toEqual(["", "Second"]));
 });
 
+test("discarding a photo whose upload hangs lets the text behind it go", async () => {
+  const { owner, finder } = await startTalking();
+  finder.proxy.judge = (bytes) =>
+    bytes.includes("POST /media") ? "mute" : undefined;
+  const [photoRef] = await finder.app.pickPhotos("gallery");
+  const { clientId } = await finder.send({ photoRef });
+  await finder.send({ text: "Never mind" });
+  await until(() => expect(finder.proxy.dropped).toBeGreaterThan(0));
+  await finder.app.discardEntry(clientId);
+  await until(() => expect(owner.texts()).toEqual(["Hello", "Never mind"]));
+});
+
 test("a photo whose upload has expired is uploaded again", async () => {
   const { owner, finder, id } = await startTalking();
   const [photoRef] = await finder.app.pickPhotos("gallery");

@@ -127,7 +127,9 @@ test("a refused draft is kept, and publishes once corrected", async () => {
 
 test("a draft discarded during its upload is not published, and leaves no photo", async () => {
   const id = await storeDraft();
-  breakLink((url) => void (url === "/media" && discardDraft(id)));
+  // At the last moment, when the upload can no longer be stopped.
+  const { post } = api;
+  api.post = (...call) => post(...call).finally(() => discardDraft(id));
   await submitDraft(id);
   await until(() => expect(callsTo("/media")).toHaveLength(1));
   breakLink(() => null);

@@ -7,8 +7,8 @@ export const holdsMessageAck = (bytes) =>
 
 /**
  * A relay on this machine to the test server at `proxy.target`. `proxy.judge(bytes)` hears
- * what either side sends, and may answer "drop" to lose it, or "cut" to lose its connection too.
- * After `muteAll()` the open connections carry nothing, and still look open.
+ * what either side sends, and may answer "drop" to lose it, "cut" to lose its connection too,
+ * or "mute": that connection then carries nothing, and still looks open. `muteAll()` does so to all.
  */
 export async function startFaultyProxy(target) {
   const links = new Set();
@@ -32,8 +32,9 @@ export async function startFaultyProxy(target) {
       source.on("close", () => sink.end());
       source.on("data", (bytes) => {
         const verdict = link.isMuted ? "drop" : proxy.judge(bytes);
+        link.isMuted ||= verdict === "mute";
         if (verdict === "cut") link.cut();
-        else if (verdict === "drop") proxy.dropped += 1;
+        else if (verdict === "drop" || link.isMuted) proxy.dropped += 1;
         else sink.write(bytes);
       });
     }
