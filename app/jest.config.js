@@ -1,6 +1,8 @@
 // These reach no code that differs between the platforms, so they run once.
-const SAME_ON_BOTH =
-  "<rootDir>/src/(stores/(?!notifications)|outbox/|network/|theme/|.*/leaflet/)";
+const SAME_ON_BOTH = [
+  "<rootDir>/src/(stores/(?!notifications)|outbox/|network/|theme/|sentry/|.*/leaflet/)",
+  "/(breeds|buildRows|groups|scale)\\.test\\.js$",
+];
 
 const project = (platform) => {
   const { watchPlugins, ...preset } = require(
@@ -8,15 +10,19 @@ const project = (platform) => {
   );
   return {
     ...preset,
+    testEnvironment: "<rootDir>/src/testing/environment.cjs",
     setupFilesAfterEnv: ["<rootDir>/src/testing/setup.js"],
-    testPathIgnorePatterns: platform === "ios" ? [] : [SAME_ON_BOTH],
+    testPathIgnorePatterns: platform === "ios" ? [] : SAME_ON_BOTH,
     transformIgnorePatterns: [
       "/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@sentry/react-native|@shopify|@bam.tech|standard-navigation|supercluster|kdbush))",
       ...preset.transformIgnorePatterns.slice(1),
+      "/react-native-paper/lib/.*\\.js$",
     ],
     moduleNameMapper: {
       ...preset.moduleNameMapper,
       "^~/(.*)$": "<rootDir>/src/$1",
+      // Its compiled build, since compiling its source takes Babel several seconds.
+      "^react-native-paper$": require.resolve("react-native-paper"),
       // Their Node builds reach the real server, as Jest has no XMLHttpRequest or WebSocket.
       "^axios$": require.resolve("axios"),
       "^ws$": require.resolve("ws", {

@@ -1,6 +1,6 @@
 import { startFaultyProxy } from "~/testing/faultyProxy";
 
-let proxy, api, requests;
+let proxy, client, api, requests;
 
 /** Gives `verdict` on each request, and counts them. */
 function failRequests(verdict, { times = Infinity } = {}) {
@@ -14,10 +14,9 @@ beforeAll(async () => {
   proxy = await startFaultyProxy(origin);
   process.env.EXPO_PUBLIC_API_URL = proxy.origin;
   jest.isolateModules(() => {
-    // The app's own client, with a timeout that a test can sit out.
     const axios = require("axios");
     const { create } = axios;
-    axios.create = (config) => create({ ...config, timeout: 2000 });
+    axios.create = (config) => (client = create(config));
     ({ api } = require("./api"));
   });
   process.env.EXPO_PUBLIC_API_URL = origin;
@@ -43,9 +42,12 @@ describe("only reads retry, timeouts included (axios-retry#66)", () => {
   });
 
   test("a read that timed out is tried again", async () => {
+    // A timeout that a test can sit out.
+    const shortened = jest.replaceProperty(client.defaults, "timeout", 2000);
     failRequests("drop", { times: 1 });
     await expect(api.get("/config")).resolves.toHaveProperty("publicUrl");
     expect(requests).toBeGreaterThan(1);
+    shortened.restore();
   });
 
   test("a refused read is not", async () => {

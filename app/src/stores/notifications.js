@@ -10,6 +10,7 @@ import {
   PushService,
   readNotificationPermission,
 } from "~/notifications";
+import { followAccount } from "~/storage/account";
 import { isBlocked } from "./blocks";
 import {
   conversationById,
@@ -84,6 +85,7 @@ const toast = debounce(showToast, 4 * SECOND, {
   trailing: false,
   maxWait: 4 * SECOND,
 });
+followAccount({ close: toast.cancel });
 
 PushService.onNotification(async (data) => {
   // A message that comes during a reconnect is both heard and found in the list.
