@@ -12,12 +12,16 @@ const rewrite = (keyword, change) => ({
   },
 });
 
+// Zero-width spaces and marks of direction, which come along with copied text.
+const INVISIBLE = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
+
 /** Ajv's options for every schema in `core`, in the app's forms and on the server. */
 export const validatorOptions = {
   allowUnionTypes: true,
   useDefaults: true,
   removeAdditional: "all",
   keywords: [
+    rewrite("x-visible", (value) => value.replace(INVISIBLE, "")),
     rewrite("x-trim", (value) => value.trim()),
     rewrite("x-lowercase", (value) => value.toLowerCase()),
     rewrite("x-no-spaces", (value) => value.replace(/\s/g, "")),

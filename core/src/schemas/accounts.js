@@ -4,6 +4,7 @@ import { field } from "./fields.js";
 
 const email = {
   type: "string",
+  "x-visible": true,
   "x-trim": true,
   "x-lowercase": true,
   maxLength: 254,
@@ -11,6 +12,7 @@ const email = {
 };
 const code = {
   type: "string",
+  "x-visible": true,
   "x-no-spaces": true,
   pattern: `^[0-9]{${SIGN_IN.codeDigits}}$`,
 };

@@ -47,13 +47,16 @@ async function setUp(t, env) {
 
 test("a mailed code signs in its own address, once, however it is typed", async (t) => {
   const { server, mailbox, verify, newCode } = await setUp(t);
-  const code = await newCode({ email: " Owner@Example.COM ", language: "pt" });
+  const code = await newCode({
+    email: "\u202a Owner@Example.COM\u202c ",
+    language: "pt",
+  });
   const [{ to, from, text }] = mailbox.received;
   assert.deepEqual([to.text, from.text], [EMAIL, "pets@example.org"]);
   assert.match(text, /Nunca o compartilhe/);
 
   await assertRefused(verify(code, "other@example.com"), 401, "wrong_code");
-  const spaced = `${code.slice(0, 3)} ${code.slice(3)}`;
+  const spaced = `${code.slice(0, 3)} ${code.slice(3)}\u200b`;
   const answers = await race(4, () => verify(spaced, EMAIL.toUpperCase()));
   assert.deepEqual(tally(answers), { 200: 1, 401: 3 });
   const { user } = answers.find(({ status }) => status === 200).body;
