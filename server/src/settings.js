@@ -34,7 +34,7 @@ export const SETTING_NAMES = Object.keys(schema.properties);
 const LOOPBACK = /^(localhost|::1|127(\.\d{1,3}){3})$/;
 
 function findConflict(env) {
-  const production = env.NODE_ENV === "production";
+  const production = env.NODE_ENV?.toLowerCase() === "production";
   const standIn = env.AUTH_STAND_IN === "1";
   if (standIn && production)
     return "AUTH_STAND_IN cannot be used under NODE_ENV=production";

@@ -24,7 +24,7 @@ test("spaces and Windows line ends around a value change nothing", () => {
     Object.entries(clean).map(([name, value]) => [name, ` ${value} \r`]),
   );
   assert.deepEqual(readSettings(padded), readSettings(clean));
-  assert.throws(() => readSettings({ NODE_ENV: "production\r" }), /SMTP_URL/);
+  assert.throws(() => readSettings({ NODE_ENV: "Production\r" }), /SMTP_URL/);
 });
 
 test("a wrong setting is named, and its value is not repeated", () => {
