@@ -1,6 +1,7 @@
 import { blockSchema, field } from "@lost-pet-map/core";
 import { sql } from "kysely";
 import { invalidInput, Refusal } from "../plugins/errors.js";
+import { lockAccount } from "./users.js";
 
 /** SQL that is true when one user blocks the other. Each is an id or an expression. */
 export const hasBlocked = (blocker, blocked) =>
@@ -39,15 +40,18 @@ export function blockRoutes(app) {
         .where("id", "=", body.userId)
         .executeTakeFirst();
       if (!target) throw new Refusal("not_found");
-      await db
-        .insertInto("blocks")
-        .values({
-          blockerId: user.id,
-          blockedId: target.id,
-          createdAt: clock(),
-        })
-        .onConflict((conflict) => conflict.doNothing())
-        .execute();
+      await db.transaction().execute(async (trx) => {
+        await lockAccount(trx, user.id);
+        await trx
+          .insertInto("blocks")
+          .values({
+            blockerId: user.id,
+            blockedId: target.id,
+            createdAt: clock(),
+          })
+          .onConflict((conflict) => conflict.doNothing())
+          .execute();
+      });
       return reply.code(204).send();
     },
   );

@@ -35,14 +35,16 @@ async function saveProfile(app, trx, userId, changes) {
       "must be set together with the other coordinate",
     );
   }
-  if (avatarUrl !== user.avatarUrl)
-    await replaceAvatar(app, trx, user, avatarUrl);
-  return trx
+  // The user's row before any photo's, in the order in which a message locks them.
+  const updated = await trx
     .updateTable("users")
     .set({ id: userId, ...toColumns(changes) })
     .where("id", "=", userId)
     .returningAll()
     .executeTakeFirst();
+  if (avatarUrl !== user.avatarUrl)
+    await replaceAvatar(app, trx, user, avatarUrl);
+  return updated;
 }
 
 export function profileRoutes(app) {

@@ -1,7 +1,9 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { setTimeout as sleep } from "node:timers/promises";
 import { DAY, MINUTE } from "@lost-pet-map/core";
 import { assertRefused } from "../testing/answers.js";
+import { startChat } from "../testing/chat.js";
 import { hidePost, rule, signInModerator } from "../testing/moderation.js";
 import {
   publishPost,
@@ -93,6 +95,23 @@ test("an avatar is public, is one's own upload, and replaces the last one", asyn
   assert.equal((await uploader.get(first)).status, 404);
   assert.equal((await choose(uploader, null)).body.avatarUrl, null);
   assert.deepEqual(await storedPhotoFiles(server), []);
+});
+
+test("a photo that races to be an avatar and a message becomes one, with no deadlock", async (t) => {
+  const { finder, channelId } = await startChat(t);
+  for (let headStartMs = 0; headStartMs < 12; headStartMs++) {
+    const url = await uploadPhoto(finder);
+    const [{ body }, ack] = await Promise.all([
+      finder.patch("/users/me", { avatarUrl: url }),
+      sleep(headStartMs).then(() =>
+        finder.send(channelId, "", { imageUrl: url }),
+      ),
+    ]);
+    assert.deepEqual([body.code, ack.code].sort(), [
+      "invalid_photo",
+      undefined,
+    ]);
+  }
 });
 
 test("files whose deletion was cut short go after a restart", async (t) => {

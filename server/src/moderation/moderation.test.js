@@ -1,7 +1,10 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { DAY } from "@lost-pet-map/core";
+import { sql } from "kysely";
+import { lockPost } from "../posts/index.js";
 import { assertRefused, race, tally } from "../testing/answers.js";
+import { eventually } from "../testing/eventually.js";
 import {
   hidePost,
   report,
@@ -9,7 +12,9 @@ import {
   signInModerator,
 } from "../testing/moderation.js";
 import { publishPost } from "../testing/posts.js";
+import { seedPosts } from "../testing/seed.js";
 import { startServer } from "../testing/server.js";
+import { suspendAccount } from "./index.js";
 
 async function setUp(t) {
   const server = await startServer(t);
@@ -133,6 +138,30 @@ test("only another moderator rules on a post, and only one ruling stands", async
   );
   assert.deepEqual(tally(answers), { 200: 1, 409: 5 });
 });
+
+test(
+  "a suspension locks posts in the order of a deletion, so the two cannot deadlock",
+  { skip: !process.env.TEST_DATABASE_URL && "needs TEST_DATABASE_URL" },
+  async (t) => {
+    const { app, now } = await startServer(t);
+    const [{ ownerId }] = await seedPosts(
+      app,
+      ["b", "a"].map((id, createdAt) => ({ id, createdAt, lat: 0, lng: 0 })),
+    );
+    const waiters = sql`select from pg_stat_activity
+    where datname = current_database() and wait_event_type = 'Lock'`;
+    let suspension;
+    await app.db.transaction().execute(async (trx) => {
+      await lockPost(trx, "a");
+      suspension = suspendAccount(app.db, ownerId, now());
+      await eventually(async () =>
+        assert.equal((await waiters.execute(app.db)).rows.length, 1),
+      );
+      await lockPost(trx, "b");
+    });
+    await assert.doesNotReject(suspension);
+  },
+);
 
 test("the server warns at start only while there is no moderator", async (t) => {
   const { server } = await setUp(t);

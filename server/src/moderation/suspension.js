@@ -1,7 +1,12 @@
 import { accountLockKey } from "../accounts/index.js";
 import { lock } from "../database/index.js";
 import { addJob } from "../jobs/index.js";
-import { announceChange, readPosts, selectPosts } from "../posts/index.js";
+import {
+  announceChange,
+  lockPosts,
+  readPosts,
+  selectPosts,
+} from "../posts/index.js";
 import { userRoom } from "../realtime/index.js";
 
 const NOTICE_JOB = "announce-suspension";
@@ -19,6 +24,10 @@ export const suspendAccount = (db, userId, now) =>
       .where("id", "=", userId)
       .execute();
     await trx.deleteFrom("sessions").where("userId", "=", userId).execute();
+    await lockPosts(
+      trx,
+      trx.selectFrom("posts").select("id").where("ownerId", "=", userId),
+    );
     await trx
       .updateTable("posts")
       .set({ visibility: "removed", updatedAt: now })

@@ -4,7 +4,7 @@ import { lockAccount } from "../accounts/index.js";
 import { isPostgres } from "../database/index.js";
 import { deleteDiscardedFiles, discardUploadsOf } from "../media/index.js";
 import { withdrawReports } from "../moderation/index.js";
-import { announceChange, holding } from "../posts/index.js";
+import { announceChange, lockPosts } from "../posts/index.js";
 import { userRoom } from "../realtime/index.js";
 
 // The row itself stays, as the nameless sender of the user's messages.
@@ -32,7 +32,7 @@ const OWNED_ROWS = {
   quotaUses: "subject",
 };
 
-// In one order, or two people who reported each other could deadlock by leaving together.
+// All at once, or two people who reported each other could deadlock by leaving together.
 function lockAffectedPosts(trx, userId) {
   const affected = trx
     .selectFrom("posts")
@@ -44,14 +44,7 @@ function lockAffectedPosts(trx, userId) {
         .select("postId as id")
         .where("reporterId", "=", userId),
     );
-  return holding(
-    trx,
-    trx
-      .selectFrom("posts")
-      .select("id")
-      .where("id", "in", affected)
-      .orderBy("id"),
-  ).execute();
+  return lockPosts(trx, affected);
 }
 
 /** Gives the posts that it deleted. */

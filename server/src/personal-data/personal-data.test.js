@@ -160,14 +160,16 @@ test("nothing that races a deletion outlives it", async (t) => {
       member.post("/posts", bodies[index]),
       member.delete("/users/me"),
       member.patch("/users/me", { displayName: "Still here" }),
+      member.post("/users/me/block", { userId: members[index ^ 1].id }),
     ]);
     return deletion.value;
   });
   assert.deepEqual(tally(deletions), { 204: 4 });
-  assert.deepEqual(
-    await server.app.db.selectFrom("posts").selectAll().execute(),
-    [],
-  );
+  for (const table of ["posts", "blocks"])
+    assert.deepEqual(
+      await server.app.db.selectFrom(table).selectAll().execute(),
+      [],
+    );
   assert.deepEqual(await storedPhotoFiles(server), []);
   assert.ok(!(await everythingStored(server)).includes("Still here"));
 });

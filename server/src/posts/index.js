@@ -5,8 +5,8 @@ import { addPostWatching } from "./watch.js";
 export { announceChange } from "./announce.js";
 export { presentPost } from "./present.js";
 export {
-  holding,
   lockPost,
+  lockPosts,
   mayOpen,
   readPosts,
   savePost,

@@ -26,7 +26,7 @@ export const selectPosts = (db) =>
 export const readPosts = async (query) => (await query.execute()).map(fromRow);
 
 /** Makes a query over `posts` hold its rows until the transaction ends. SQLite holds them all already. */
-export const holding = (trx, query) =>
+const holding = (trx, query) =>
   isPostgres(trx) ? query.forUpdate("posts") : query;
 
 async function readOne(query, id) {
@@ -38,6 +38,13 @@ async function readOne(query, id) {
 export const findPost = (db, id) => readOne(selectPosts(db), id);
 export const lockPost = (trx, id) =>
   readOne(holding(trx, selectPosts(trx)), id);
+
+/** Locks the posts whose ids a query gives. All do so in one order, so none deadlock. */
+export const lockPosts = (trx, ids) =>
+  holding(
+    trx,
+    trx.selectFrom("posts").select("id").where("id", "in", ids).orderBy("id"),
+  ).execute();
 
 export const mayOversee = (user, post) =>
   post.ownerId === user.id || user.role === "moderator";
