@@ -12,8 +12,6 @@ import { needsPostgres, startInstallation } from "./support/installation.js";
 import { startLink } from "./support/link.js";
 
 const TWO = () => [{}, {}];
-// A server misses only one that it has heard from, and the first hears the second start.
-const IN_TURN = { inTurn: true };
 const on = ({ origin }, member) => ({
   ...member,
   ...apiClient(origin, member.token),
@@ -75,7 +73,7 @@ describe("two servers", { ...needsPostgres, concurrency: 2 }, () => {
   });
 
   test("killing one loses nothing, and the other's apps catch up", async (t) => {
-    const { servers, addLoad } = await startInstallation(t, TWO, IN_TURN);
+    const { servers, addLoad } = await startInstallation(t, TWO);
     const [survivor, victim] = servers;
     const bystander = await goOnline(await signIn(survivor.origin));
     const load = addLoad();
@@ -115,10 +113,11 @@ describe("two servers", { ...needsPostgres, concurrency: 2 }, () => {
     async function settings(env, atEnd) {
       link = await startLink(env.DATABASE_URL);
       atEnd(link.close);
-      return [{}, { DATABASE_URL: link.url }];
+      return [{ DATABASE_URL: link.url }, {}];
     }
-    const { servers } = await startInstallation(t, settings, IN_TURN);
-    const [healthy, cutOff] = servers;
+    // The healthy one has only just started, so it has not yet waited for a pulse.
+    const { servers } = await startInstallation(t, settings, { inTurn: true });
+    const [cutOff, healthy] = servers;
     const leaver = await goOnline(await signIn(cutOff.origin));
     const bystander = await goOnline(await signIn(healthy.origin));
     const leaverCaughtUp = sentToCatchUp(leaver);

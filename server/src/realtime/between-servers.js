@@ -70,13 +70,16 @@ export async function shareBetweenServers(app, io) {
 
   const id = newId();
   const silentPulses = new Map();
+  let isLeaving = false;
   io.on(PULSE, (peer) => {
-    if (peer.isLeaving) silentPulses.delete(peer.id);
-    else silentPulses.set(peer.id, 0);
     gaps.incoming ||= peer.lostSome;
+    if (peer.isLeaving) return silentPulses.delete(peer.id);
+    // A newcomer can miss only a server that it has heard from.
+    if (!silentPulses.has(peer.id)) sendPulse();
+    silentPulses.set(peer.id, 0);
   });
 
-  function sendPulse(isLeaving) {
+  function sendPulse() {
     io.serverSideEmit(PULSE, { id, isLeaving, lostSome: gaps.outgoing });
     gaps.outgoing = false;
   }
@@ -95,13 +98,14 @@ export async function shareBetweenServers(app, io) {
     for (const socket of io.of("/").sockets.values()) socket.conn.close();
   }
 
-  sendPulse(false);
+  sendPulse();
   const timer = setInterval(() => {
-    sendPulse(false);
+    sendPulse();
     closeGaps();
   }, PULSE_MS);
   app.addHook("preClose", async () => {
     clearInterval(timer);
-    sendPulse(true);
+    isLeaving = true;
+    sendPulse();
   });
 }
