@@ -60,7 +60,7 @@ test("a chat of 10,000 messages opens with one page, and older ones load with no
   const oldest = bubble(page, "Message 9951");
   await scrollUpUntil(page, oldest);
   await expectToStayPut(page, oldest, release);
-  expect(fetched.size).toBe(100);
+  await expect.poll(() => fetched.size).toBe(100);
   // Rows have been recycled by now, and a screen reader must still meet them in order.
   const numbers = (await textsFromTop(page)).map((text) =>
     Number(text.split(" ")[1]),

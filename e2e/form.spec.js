@@ -77,14 +77,12 @@ test("acceptance 4: Manual location", async ({ server, openApp }) => {
 
   // Olinda borders on Recife, to the north-east.
   const pin = page.getByTestId("picker-pin");
-  await expect(async () => {
-    await pin.hover();
-    const from = await centreOf(pin);
-    await page.mouse.down();
-    await page.mouse.move(from.x + 60, from.y - 110, { steps: 5 });
-    await page.mouse.up();
-    await expect(area).toHaveText(/Olinda/, { timeout: 2000 });
-  }).toPass();
+  await pin.hover();
+  const from = await centreOf(pin);
+  await page.mouse.down();
+  await page.mouse.move(from.x + 120, from.y - 220, { steps: 5 });
+  await page.mouse.up();
+  await expect(area).toHaveText(/Olinda/);
   await submit(page);
 
   await expect(page.getByTestId("post-detail")).toContainText("Olinda");

@@ -8,6 +8,7 @@ import {
   SAO_PAULO,
   test,
 } from "./support/fixtures.js";
+import { goOffline } from "./support/network.js";
 
 const PROFILE = { path: "profile" };
 const MAY_GO_OFFLINE = { ...PROFILE, expectedErrors: [NETWORK_DOWN] };
@@ -28,9 +29,9 @@ async function rename(page, name) {
   await button(page, "Save").click();
 }
 
-async function goOffline(page) {
+async function takeProfileOffline(page) {
   await expect(button(page, "Edit name")).toBeVisible();
-  await page.context().setOffline(true);
+  await goOffline(page);
   await expect(page.getByTestId("offline-bar")).toBeVisible();
 }
 
@@ -43,7 +44,8 @@ test("acceptance 12: Account deletion", async ({ server, openApp }) => {
   const list = await openApp(neighbour, { path: "list" });
   await expect(list.getByText("Beagle")).toBeVisible();
 
-  const page = await openApp(owner, PROFILE);
+  // A read that is on its way as the account goes is refused.
+  const page = await openApp(owner, { ...PROFILE, expectedErrors: [/401/] });
   await button(page, "Delete my account").click();
   await button(page, "Cancel").click();
   expect((await owner.get("/users/me")).status).toBe(200);
@@ -65,7 +67,7 @@ test("changes made offline show at once, and reach the server later", async ({
 }) => {
   const member = await server.signIn("Owner");
   const page = await openApp(member, MAY_GO_OFFLINE);
-  await goOffline(page);
+  await takeProfileOffline(page);
   await expectAccessible(page);
 
   await rename(page, " A ");
@@ -167,7 +169,7 @@ test("offline, deletion fails in plain words, and sign-out warns before it clear
   openApp,
 }) => {
   const page = await openApp(await server.signIn(), MAY_GO_OFFLINE);
-  await goOffline(page);
+  await takeProfileOffline(page);
   await button(page, "Delete my account").click();
   await button(page, "Delete for good").click();
   await expect(page.getByText("No connection.")).toBeVisible();

@@ -15,13 +15,14 @@ import {
   postsOf,
   submit,
 } from "./support/form.js";
+import { goOffline } from "./support/network.js";
 import { confirm, shown } from "./support/posts.js";
 
 test("acceptance 10: Offline draft", async ({ server, openApp }) => {
   const owner = await server.signIn();
   const page = await openApp(owner, { expectedErrors: [NETWORK_DOWN] });
   await expect(shown(page, "empty-area")).toBeVisible();
-  await page.context().setOffline(true);
+  await goOffline(page);
   await fillAlert(page);
   await submit(page);
   await expect(page.getByTestId("draft-state")).toContainText(
@@ -92,7 +93,7 @@ test("a refused draft can be corrected, and a queued one discarded", async ({
   await expect(page.getByTestId("just-published")).toBeVisible();
   await button(page, "Back").click();
 
-  await page.context().setOffline(true);
+  await goOffline(page);
   await fillAlert(page);
   await submit(page);
   await button(page, "Discard").click();

@@ -5,7 +5,7 @@ import {
   NETWORK_DOWN,
   test,
 } from "./support/fixtures.js";
-import { holdBack } from "./support/network.js";
+import { goOffline, holdBack } from "./support/network.js";
 
 test.describe("under default settings", () => {
   test.use({ serverEnv: { AUTH_STAND_IN: "" } });
@@ -70,7 +70,7 @@ test("an unreachable server keeps the session, and a refused token leads to Welc
   const page = await openApp(member, { expectedErrors: [NETWORK_DOWN, /401/] });
   await expect(page.getByTestId("tab-profile")).toBeVisible();
 
-  await page.context().setOffline(true);
+  await goOffline(page);
   await expect(page.getByTestId("offline-bar")).toBeVisible();
   await expect(page.getByTestId("tab-profile")).toBeVisible();
   await page.context().setOffline(false);
