@@ -1,23 +1,18 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { useTranslation } from "react-i18next";
-import { Platform, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Icon from "~/components/Icon";
 import useInterruptedPick from "~/hooks/useInterruptedPick";
 import { useUnreadTotal } from "~/stores/conversations";
 import { STRONG, themedStyles, useTheme } from "~/theme";
 import Header from "./Header";
+import hiddenIfCovered from "./hiddenIfCovered";
 import { TABS } from "./screens";
 import useNotificationTaps from "./useNotificationTaps";
 
 const Tab = createBottomTabNavigator();
 const Nothing = () => null;
-
-// In a browser, the keyboard would still reach the controls of a tab that is merely covered.
-function isBehind({ navigation, route }) {
-  const { routes, index } = navigation.getState();
-  return routes[index].key !== route.key;
-}
 
 export default function Tabs() {
   const { t } = useTranslation();
@@ -35,8 +30,7 @@ export default function Tabs() {
   return (
     <Tab.Navigator
       screenOptions={(tab) => ({
-        sceneStyle:
-          isBehind(tab) && Platform.select({ web: { visibility: "hidden" } }),
+        sceneStyle: hiddenIfCovered(tab),
         header: (props) => <Header {...props} />,
         tabBarInactiveTintColor: colors.onSurfaceVariant,
         tabBarLabelPosition: "below-icon",

@@ -2,10 +2,12 @@ import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createStackNavigator } from "@react-navigation/stack";
 import { useEffect, useMemo } from "react";
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 import { useSession } from "~/stores/session";
 import { useTheme } from "~/theme";
 import { BASE_PATH, forgetEntryLink, linkOptions } from "./entryLink";
 import Header from "./Header";
+import hiddenIfCovered from "./hiddenIfCovered";
 import { SCREENS, TABS } from "./screens";
 import Tabs from "./Tabs";
 
@@ -66,11 +68,13 @@ export default function Navigation() {
       documentTitle={{ formatter: () => t("common.appName") }}
     >
       <Stack.Navigator
-        screenOptions={{
+        screenOptions={(screen) => ({
           header: (props) => <Header {...props} />,
           headerMode: "screen",
-          cardStyle: { flex: 1 },
-        }}
+          // A browser would measure a detached list's rows as nothing, and so draw them all.
+          detachPreviousScreen: Platform.OS !== "web",
+          cardStyle: [{ flex: 1 }, hiddenIfCovered(screen)],
+        })}
       >
         <Stack.Screen
           name="Tabs"
