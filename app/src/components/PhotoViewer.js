@@ -1,8 +1,9 @@
 import { useTranslation } from "react-i18next";
-import { Modal, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import IconButton from "./IconButton";
+import ScreenModal from "./ScreenModal";
 import Zoomable from "./Zoomable";
 
 /** The props for a photo that fills the viewer. */
@@ -17,12 +18,7 @@ export default function PhotoViewer({ onDismiss, children }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={t("chat.photo")}
-      onRequestClose={onDismiss}
-    >
+    <ScreenModal aria-label={t("chat.photo")} onRequestClose={onDismiss}>
       {/* On Android a modal is a window of its own, outside the app's gesture root. */}
       <GestureHandlerRootView testID="photo-viewer" style={styles.viewer}>
         <Zoomable>{children}</Zoomable>
@@ -34,7 +30,7 @@ export default function PhotoViewer({ onDismiss, children }) {
           onPress={onDismiss}
         />
       </GestureHandlerRootView>
-    </Modal>
+    </ScreenModal>
   );
 }
 

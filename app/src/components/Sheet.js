@@ -1,6 +1,4 @@
-import { useIsFocused } from "@react-navigation/native";
 import {
-  Modal,
   Pressable,
   ScrollView,
   StyleSheet,
@@ -10,6 +8,7 @@ import {
 import { Text } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themedStyles } from "~/theme";
+import ScreenModal from "./ScreenModal";
 
 /**
  * A panel that rises over the screen while it is mounted. Back, or a tap outside, dismisses it.
@@ -18,16 +17,8 @@ import { themedStyles } from "~/theme";
 export default function Sheet({ title, footer, onDismiss, children, testID }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  // A modal lies over every screen, such as a chat that a notification opens.
-  if (!useIsFocused()) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onDismiss}
-    >
+    <ScreenModal transparent aria-label={title} onRequestClose={onDismiss}>
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
         <Pressable
           accessible={false}
@@ -53,7 +44,7 @@ export default function Sheet({ title, footer, onDismiss, children, testID }) {
           <View style={styles.footer}>{footer}</View>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </ScreenModal>
   );
 }
 

@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import {
   ActivityIndicator,
   KeyboardAvoidingView,
-  Modal,
   ScrollView,
   TextInput,
   View,
@@ -14,6 +13,7 @@ import Button from "~/components/Button";
 import Icon from "~/components/Icon";
 import IconButton from "~/components/IconButton";
 import Notice from "~/components/Notice";
+import ScreenModal from "~/components/ScreenModal";
 import Touchable from "~/components/Touchable";
 import { describeError } from "~/i18n/format";
 import { REGULAR, themedStyles, TOUCH_TARGET, useTheme } from "~/theme";
@@ -63,9 +63,7 @@ export default function Finder({ near, onChoose, onDismiss }) {
   }
 
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
+    <ScreenModal
       aria-label={t("map.places.search")}
       onShow={() => input.current?.focus()}
       onRequestClose={onDismiss}
@@ -152,7 +150,7 @@ export default function Finder({ near, onChoose, onDismiss }) {
           )}
         </ScrollView>
       </KeyboardAvoidingView>
-    </Modal>
+    </ScreenModal>
   );
 }
 
