@@ -1,6 +1,6 @@
 import "leaflet/dist/leaflet.css";
 import "./leaflet/map.css";
-import { useEffect, useLayoutEffect, useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { REGULAR, STRONG, useTheme } from "~/theme";
 import { MAPS_KEY } from "./googleMaps";
@@ -20,7 +20,8 @@ export default function Surface(props) {
   const latest = useRef(props);
   const [drawn, setDrawn] = useState(null);
 
-  useLayoutEffect(() => {
+  // No sooner than the effects below, so that the latest camera is one that the map has obeyed.
+  useEffect(() => {
     latest.current = props;
   });
 

@@ -28,10 +28,13 @@ export default function useCamera(initial) {
     [],
   );
 
-  const onGestureEnd = useCallback(
-    (next) => setState((state) => ({ ...state, view: next, dragged: true })),
-    [],
-  );
+  // A fling may end between a request and the map's obeying it, where the map will not stay.
+  const onGestureEnd = (next) =>
+    setState((state) =>
+      state.request === request
+        ? { ...state, view: next, dragged: true }
+        : state,
+    );
 
   const onLayout = useCallback(({ nativeEvent: { layout } }) => {
     // A screen that another one covers may measure nothing.

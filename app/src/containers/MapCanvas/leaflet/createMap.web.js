@@ -32,6 +32,8 @@ export function createMap(element, { camera, still, onPress, onGestureEnd }) {
     keyboard: !still,
     // Leaflet drops any move that is asked for during this animation.
     zoomAnimation: false,
+    // A pinch past the widest view would carry the map's centre off to a pole.
+    bounceAtZoomLimits: false,
     trackResize: false,
     renderer: L.svg({ padding: 1 }),
   });
