@@ -141,11 +141,19 @@ test("acceptance 8: auto-hide", async ({ server, openApp }) => {
 test("acceptance 9: duplicate report", async ({ server, openApp }) => {
   const owner = await server.signIn();
   const post = await publishPost(owner);
-  const page = await openPost(openApp, await server.signIn(), post, {
+  const page = await openApp(await server.signIn(), {
+    path: "list",
     expectedErrors: [/409/],
   });
+  const note = page.getByLabel("Note (optional)");
+  await page.getByTestId("post-row").click();
   await button(page, "Report").click();
-  await page.getByLabel("Note (optional)").fill("Asks for money first.");
+  await note.fill("Asks for money first.");
+  // The browser's Back leaves the whole screen, and must not take the note with it.
+  await page.goBack();
+  await page.getByTestId("post-row").click();
+  await button(page, "Report").click();
+  await expect(note).toHaveValue("Asks for money first.");
   await button(page, "Send report").click();
   await expect(page.getByRole("alert")).toHaveText("Choose a reason.");
   await expectAccessible(page);

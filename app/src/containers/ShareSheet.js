@@ -19,8 +19,13 @@ export default function ShareSheet({ post, onDismiss }) {
   const link = `${publicUrl}/p/${post.id}`;
   const message = t("post.share.message", {
     status: t(`status.${statusWord(post)}`),
-    species: t(`species.${post.species}`),
-    area: formatArea(post.areaName),
+    // A pin has no area, and may be all that a weak signal has brought.
+    pet: [
+      t(`species.${post.species}`),
+      post.areaName && formatArea(post.areaName),
+    ]
+      .filter(Boolean)
+      .join(", "),
     link,
   });
 

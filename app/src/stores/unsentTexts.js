@@ -2,7 +2,7 @@ import { create } from "zustand";
 import { bindToAccount } from "~/storage/account";
 import { ACCOUNT_KEYS } from "~/storage/keys";
 
-/** What was typed in each chat and not sent, by the chat's key. */
+/** What was typed in a chat or a report and not sent, by its key. */
 const useTexts = create(() => ({ texts: {} }));
 bindToAccount(useTexts, { key: ACCOUNT_KEYS.unsentTexts, fields: ["texts"] });
 

@@ -1,4 +1,7 @@
-import { NavigationContainer } from "@react-navigation/native";
+import {
+  createNavigationContainerRef,
+  NavigationContainer,
+} from "@react-navigation/native";
 import { createStackNavigator } from "@react-navigation/stack";
 import {
   act,
@@ -9,12 +12,13 @@ import {
 } from "@testing-library/react-native";
 import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
-import { Share } from "react-native";
+import { Modal, Share } from "react-native";
 import PagerView from "react-native-pager-view";
 import Providers from "~/app/Providers";
 import { SERVER_URL } from "~/network/address";
 import { api } from "~/network/api";
 import ServerError from "~/network/ServerError";
+import { useNearby } from "~/stores/nearby";
 import { loadPost } from "~/stores/posts";
 import { beginSession } from "~/stores/session";
 import { createMember } from "~/testing/members";
@@ -35,25 +39,31 @@ jest.mock("expo-file-system", () => ({
 afterEach(() => jest.restoreAllMocks());
 
 const Stack = createStackNavigator();
+const navigation = createNavigationContainerRef();
 const button = (name) => screen.queryByRole("button", { name });
 const press = (name) => act(async () => fireEvent.press(button(name)));
 
-async function open(member, post, params) {
-  await beginSession(member);
-  await loadPost(post.id);
+function show(post, params) {
   render(
     <Providers>
-      <NavigationContainer>
+      <NavigationContainer ref={navigation}>
         <Stack.Navigator>
           <Stack.Screen
             name="PostDetail"
             component={PostDetail}
             initialParams={{ postId: post.id, ...params }}
           />
+          <Stack.Screen name="Chat">{() => null}</Stack.Screen>
         </Stack.Navigator>
       </NavigationContainer>
     </Providers>,
   );
+}
+
+async function open(member, post, params) {
+  await beginSession(member);
+  await loadPost(post.id);
+  show(post, params);
   await screen.findByText(post.description);
 }
 
@@ -85,6 +95,52 @@ describe("Post Detail", () => {
       "file:///cache/pet.jpg",
       expect.objectContaining({ mimeType: "image/jpeg" }),
     );
+  });
+
+  test("a post shared before its details arrive is not placed in an unknown area", async () => {
+    const { areaName, ...pin } = await publishAs(await createMember());
+    await beginSession(await createMember());
+    jest.spyOn(api, "get").mockReturnValue(new Promise(() => {}));
+    const share = jest.spyOn(Share, "share").mockResolvedValue({});
+    useNearby.setState({ answer: { posts: [pin] } });
+    show(pin);
+
+    await press("Share");
+    await press("Share the link");
+    expect(share).toHaveBeenCalledWith({
+      message: `Lost: Dog\n${SERVER_URL}/p/${pin.id}`,
+    });
+  });
+
+  test("Android's back closes a report and keeps its note, until it is cancelled or sent", async () => {
+    await open(await createMember(), await publishAs(await createMember()));
+    const note = () => screen.getByLabelText("Note (optional)");
+    const type = (text) => act(async () => fireEvent.changeText(note(), text));
+    await press("Report");
+    await type("Asks for money.");
+    fireEvent(screen.UNSAFE_getByType(Modal), "requestClose");
+    expect(screen.queryByTestId("report-sheet")).toBeNull();
+    await press("Report");
+    expect(note()).toHaveDisplayValue("Asks for money.");
+
+    await press("Cancel");
+    await press("Report");
+    expect(note()).toHaveDisplayValue("");
+    await type("Asks for a code.");
+    fireEvent.press(screen.getByRole("radio", { name: "Scam" }));
+    await press("Send report");
+    await screen.findByText(/Report sent/);
+    fireEvent(screen.UNSAFE_getByType(Modal), "requestClose");
+    await press("Report");
+    expect(note()).toHaveDisplayValue("");
+  });
+
+  test("an enlarged photo does not lie over the chat that a notification opens", async () => {
+    await open(await createMember(), await publishAs(await createMember()));
+    await press("Enlarge photo 1");
+    expect(screen.UNSAFE_queryByType(Modal)).not.toBeNull();
+    await act(async () => navigation.navigate("Chat"));
+    expect(screen.UNSAFE_queryByType(Modal) === null).toBe(true);
   });
 
   test("the carousel counts the page that the native pager turns to", async () => {

@@ -2,7 +2,6 @@ import { QUOTAS, reportSchema } from "@lost-pet-map/core";
 import { useEffect, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { Keyboard } from "react-native";
 import Button from "~/components/Button";
 import Notice from "~/components/Notice";
 import Sheet from "~/components/Sheet";
@@ -11,6 +10,7 @@ import useSchemaForm from "~/hooks/useSchemaForm";
 import { formatDateTime } from "~/i18n/format";
 import { useConnection } from "~/network/connection";
 import { onReportAnswer, reportLane } from "~/stores/posts";
+import { setUnsentText, useUnsentText } from "~/stores/unsentTexts";
 import ReportForm from "./ReportForm";
 
 /** What to say of the user's report on a post, or null before there is one. */
@@ -38,20 +38,28 @@ function useReportNews(postId) {
 export default function ReportSheet({ postId, onDismiss }) {
   const { t } = useTranslation();
   const news = useReportNews(postId);
+  const key = reportLane(postId);
   const form = useSchemaForm(reportSchema, {
-    defaultValues: { note: "" },
+    defaultValues: { note: useUnsentText(key) },
     messages: { reason: t("post.report.chooseReason") },
   });
   const note = useWatch({ control: form.control, name: "note" });
+  // Back or a stray tap must not lose the note. Only sending it, or Cancel, lets it go.
+  const unsent = news ? "" : note;
+  useEffect(() => setUnsentText(key, unsent), [key, unsent]);
+
+  function close() {
+    setUnsentText(key, "");
+    onDismiss();
+  }
 
   return (
     <Sheet
       testID="report-sheet"
       title={t("post.report.title")}
-      // A stray tap outside must not lose a typed note; Cancel still closes.
-      onDismiss={news || !note ? onDismiss : Keyboard.dismiss}
+      onDismiss={onDismiss}
       footer={
-        <Button mode={news ? "contained" : "text"} onPress={onDismiss}>
+        <Button mode={news ? "contained" : "text"} onPress={close}>
           {t(news ? "common.close" : "common.cancel")}
         </Button>
       }

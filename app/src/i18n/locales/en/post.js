@@ -170,7 +170,7 @@ export default {
     title: "Share this post",
     meaning:
       "The link opens a public page with the photos and the description, without the pin or the poster's name.",
-    message: "{{status}}: {{species}}, {{area}}\n{{link}}",
+    message: "{{status}}: {{pet}}\n{{link}}",
     link: "Share the link",
     copy: "Copy the link",
     photo: "Share the photo",

@@ -172,7 +172,7 @@ export default {
     title: "Compartilhar publicação",
     meaning:
       "O link abre uma página pública com as fotos e a descrição, sem o ponto no mapa nem o nome de quem publicou.",
-    message: "{{status}}: {{species}}, {{area}}\n{{link}}",
+    message: "{{status}}: {{pet}}\n{{link}}",
     link: "Compartilhar o link",
     copy: "Copiar o link",
     photo: "Compartilhar a foto",
