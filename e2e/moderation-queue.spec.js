@@ -64,6 +64,18 @@ test("a moderator restores one post, removes another, and hears when a colleague
   await expect(
     page.getByText("No posts are waiting for review."),
   ).toBeVisible();
+
+  // The queue catches up on a return to the app, and to this screen.
+  const hideAnother = async () => hidePost(server, await publishPost(owner));
+  const cards = page.getByTestId("hidden-post");
+  await hideAnother();
+  await page.evaluate(() =>
+    document.dispatchEvent(new Event("visibilitychange")),
+  );
+  await button(cards, /Beagle/).click();
+  await hideAnother();
+  await button(page, "Back").click();
+  await expect(cards).toHaveCount(2);
 });
 
 test("a member has no way into the queue", async ({ server, openApp }) => {
