@@ -1,10 +1,9 @@
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, View } from "react-native";
-import Icon from "~/components/Icon";
+import { View } from "react-native";
 import IconButton from "~/components/IconButton";
-import Touchable from "~/components/Touchable";
 import { FLOATING, RADIUS, themedStyles, useTheme } from "~/theme";
 import { ZOOM } from "./camera";
+import LocateButton from "./LocateButton";
 
 /** Zoom, and the way back to the device's position. */
 export default function MapButtons({
@@ -35,23 +34,13 @@ export default function MapButtons({
           onPress={() => camera.moveTo({ zoom: zoom - 1 })}
         />
       </View>
-      <Touchable
-        role="button"
-        aria-label={t("map.toDevice")}
-        aria-busy={locating}
+      <LocateButton
+        locating={locating}
+        atDevice={atDevice}
+        color={colors.primary}
         onPress={onLocate}
-        style={[styles.group, styles.centred]}
-      >
-        {locating ? (
-          <ActivityIndicator aria-hidden color={colors.primary} />
-        ) : (
-          <Icon
-            name={atDevice ? "crosshairs-gps" : "crosshairs"}
-            size={24}
-            color={colors.primary}
-          />
-        )}
-      </Touchable>
+        style={styles.group}
+      />
     </View>
   );
 }
@@ -63,7 +52,6 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: RADIUS,
     backgroundColor: colors.elevation.level3,
   },
-  centred: { alignItems: "center", justifyContent: "center" },
   rule: {
     height: 1,
     marginHorizontal: 8,

@@ -2,6 +2,7 @@ import { View } from "react-native";
 import { themedStyles } from "~/theme";
 import Surface from "./Surface";
 
+export { default as LocateButton } from "./LocateButton";
 export { default as MapButtons } from "./MapButtons";
 export { default as useCamera } from "./useCamera";
 

@@ -8,9 +8,9 @@ import {
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
-import IconButton from "~/components/IconButton";
 import Loading from "~/components/Loading";
 import LongList from "~/components/LongList";
+import { LocateButton } from "~/containers/MapCanvas";
 import PostRow from "~/containers/PostRow";
 import {
   CategoryChips,
@@ -19,7 +19,7 @@ import {
   useSearchScreen,
 } from "~/containers/Search";
 import { refetchNearby } from "~/stores/nearby";
-import { goToDevice } from "~/stores/search";
+import { goToDevice, useDevice, useSearch } from "~/stores/search";
 import { useTheme } from "~/theme";
 
 // Held in place, the list would hide a new nearest post above its first row.
@@ -29,26 +29,30 @@ export default function List({ navigation }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { results, openPost } = useSearchScreen();
-  const { search, posts, state, capped } = results;
+  const { search, radiusKm, posts, state, capped } = results;
+  const { centre, framing, category, species } = useSearch();
+  const { locating, letDown } = useDevice();
+  const atDevice = centre?.fromDevice;
   const list = useRef(null);
   const [refreshing, setRefreshing] = useState(false);
 
   useLayoutEffect(() => {
     navigation.setOptions({
       headerRight: () => (
-        <IconButton
-          icon="crosshairs-gps"
-          label={t("map.toDevice")}
+        <LocateButton
+          locating={locating}
+          atDevice={atDevice}
           color={colors.onHeader}
           onPress={goToDevice}
         />
       ),
     });
-  }, [navigation, t, colors]);
+  }, [navigation, locating, atDevice, colors]);
 
+  // Not for a short walk. The first row is also where a GPS that failed is explained.
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [search]);
+  }, [framing, radiusKm, category, species, letDown]);
 
   async function refresh() {
     setRefreshing(true);

@@ -1,14 +1,17 @@
 import { travel } from "@lost-pet-map/core";
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { NavigationContainer } from "@react-navigation/native";
+import {
+  createNavigationContainerRef,
+  NavigationContainer,
+} from "@react-navigation/native";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { BackHandler, Platform } from "react-native";
+import { BackHandler, Modal, Platform, ScrollView } from "react-native";
 import Providers from "~/app/Providers";
 import * as googleMaps from "~/containers/MapCanvas/googleMaps";
 import PointPicker from "~/containers/PointPicker";
 import { findPosition } from "~/location";
 import { api } from "~/network/api";
-import { useSearch } from "~/stores/search";
+import { checkDevice, toggleChoice, useSearch } from "~/stores/search";
 import { beginSession } from "~/stores/session";
 import { cameraMoves } from "~/testing/googleMap";
 import { emptyArea } from "~/testing/areas";
@@ -16,6 +19,7 @@ import { createMember } from "~/testing/members";
 import { publishAs } from "~/testing/ownPosts";
 import IMAGES from "../../../assets/markers";
 import { SPRITES } from "~/containers/MapCanvas/sprites";
+import List from "../List";
 import MapScene from ".";
 
 jest.mock("react-native-maps", () => require("~/testing/googleMap"));
@@ -27,6 +31,7 @@ jest.mock("~/containers/MapCanvas/googleMaps", () => ({
 }));
 
 const Tab = createBottomTabNavigator();
+const navigation = createNavigationContainerRef();
 const coordinateOf = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
 const googleMap = () => screen.getByTestId("google-map");
 const markers = () => screen.UNSAFE_getAllByType("Marker");
@@ -47,9 +52,10 @@ afterEach(() => jest.restoreAllMocks());
 async function openMap(summary) {
   render(
     <Providers>
-      <NavigationContainer>
+      <NavigationContainer ref={navigation}>
         <Tab.Navigator>
           <Tab.Screen name="Map" component={MapScene} />
+          <Tab.Screen name="List" component={List} />
         </Tab.Navigator>
       </NavigationContainer>
     </Providers>,
@@ -138,6 +144,37 @@ test("Android's back button closes the card before it leaves the app", async () 
   expect(screen.queryByTestId("preview-card") === null).toBe(
     Platform.OS === "android",
   );
+});
+
+test("the place search does not lie over the screen that a notification opens", async () => {
+  await openMap("No pets within 10 km");
+  fireEvent.press(screen.getByTestId("place-search"));
+  expect(screen.UNSAFE_queryByType(Modal)).not.toBeNull();
+  await act(async () => navigation.navigate("List"));
+  expect(screen.UNSAFE_queryByType(Modal) === null).toBe(true);
+});
+
+test("the List keeps its place after a short walk, and shows that it waits for the GPS", async () => {
+  await openMap("No pets within 10 km");
+  await act(async () => navigation.navigate("List"));
+  const { scrollTo } = ScrollView.prototype;
+  scrollTo.mockClear();
+  const position = travel(area, 0.2, 0);
+  findPosition.mockResolvedValue({ permission: "granted", position });
+  await act(checkDevice);
+  expect(scrollTo).not.toHaveBeenCalled();
+  act(() => toggleChoice("species", "cat"));
+  expect(scrollTo).toHaveBeenCalledTimes(1);
+
+  let giveUp;
+  findPosition.mockReturnValue(new Promise((resolve) => (giveUp = resolve)));
+  const locate = () =>
+    screen.getByRole("button", { name: "Go to my location" });
+  fireEvent.press(locate());
+  expect(locate()).toBeBusy();
+  // The reason stands above the first row.
+  await act(async () => giveUp({ permission: "granted", position: null }));
+  expect(scrollTo).toHaveBeenCalledTimes(2);
 });
 
 test("without a key no native map is made, and the search still runs", async () => {

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Button from "~/components/Button";
@@ -16,6 +17,15 @@ export default function PileSheet({ posts, cut, onOpen, onDismiss }) {
     posts.length * ROW_HEIGHT * window.fontScale,
     window.height * 0.55,
   );
+  // The sheet is drawn anew on the way back from a post.
+  const [openedId, setOpenedId] = useState(null);
+  const openedAt = posts.findIndex(({ id }) => id === openedId);
+
+  function open(post) {
+    setOpenedId(post.id);
+    onOpen(post);
+  }
+
   return (
     <Sheet
       testID="pile-sheet"
@@ -27,17 +37,20 @@ export default function PileSheet({ posts, cut, onOpen, onDismiss }) {
         </Button>
       }
     >
-      {cut && <FieldNote hint={t("map.results.cappedHint")} />}
+      {cut && (
+        <FieldNote hint={t("map.pileCutHint", { count: posts.length })} />
+      )}
       <View style={[styles.list, { height }]}>
         <LongList
           nestedScrollEnabled
           testID="pile-list"
           data={posts}
+          initialScrollIndex={openedAt > 0 ? openedAt : undefined}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => (
             <PostRow
               post={item}
-              onPress={() => onOpen(item)}
+              onPress={() => open(item)}
               style={styles.row}
             />
           )}

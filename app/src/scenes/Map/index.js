@@ -11,7 +11,7 @@ import {
 } from "~/containers/Search";
 import useLargeText from "~/hooks/useLargeText";
 import { goToDevice, setCentre, useDevice, useSearch } from "~/stores/search";
-import { FLOATING } from "~/theme";
+import { FLOATING, TOUCH_TARGET } from "~/theme";
 import { cameraToPart } from "./groups";
 import PileSheet from "./PileSheet";
 import PreviewCard from "./PreviewCard";
@@ -36,6 +36,9 @@ export default function MapScene() {
   const { view, size, moveTo } = camera;
   // A notice and the buttons do not both fit a small map under large text.
   const isCrowded = useLargeText() && posts.length === 0 && !away;
+  // The camera leaves room for one row of chips. Once they wrap, they stand above the map.
+  const [chipsHeight, setChipsHeight] = useState(0);
+  const chipsFloat = chipsHeight < 2 * TOUCH_TARGET;
 
   const pressGroup = useCallback(
     (group) => {
@@ -58,6 +61,16 @@ export default function MapScene() {
 
   return (
     <View testID="map-screen" style={styles.screen}>
+      {search && (
+        <View
+          onLayout={({ nativeEvent: { layout } }) =>
+            setChipsHeight(layout.height)
+          }
+          style={chipsFloat && styles.floatingChips}
+        >
+          <CategoryChips />
+        </View>
+      )}
       <MapCanvas
         testID="map"
         camera={camera}
@@ -65,8 +78,9 @@ export default function MapScene() {
         circle={circle}
         onPress={close}
       >
-        <View style={styles.overlay}>
-          {search && <CategoryChips />}
+        <View
+          style={[styles.overlay, chipsFloat && { paddingTop: chipsHeight }]}
+        >
           {away && (
             <Button
               icon="map-search-outline"
@@ -115,6 +129,12 @@ export default function MapScene() {
 
 const styles = StyleSheet.create({
   screen: { flex: 1 },
+  floatingChips: {
+    position: "absolute",
+    width: "100%",
+    zIndex: 1,
+    pointerEvents: "box-none",
+  },
   overlay: { position: "absolute", inset: 0, pointerEvents: "box-none" },
   searchHere: {
     ...FLOATING,

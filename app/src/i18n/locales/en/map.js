@@ -14,6 +14,8 @@ export default {
   merged: "{{count}} pets: {{mix}}",
   pile: "{{count}} pets at this spot",
   pileCut: "{{count}}+ pets at this spot",
+  pileCutHint:
+    "Only the newest {{count}} are listed. Choosing a category or a species may show older ones.",
   distance: {
     label: "Search distance",
     less: "Shorter distance",
@@ -31,7 +33,7 @@ export default {
     saved: "Saved {{age}}",
     partial: "Saved {{age}}, some may be missing",
     cappedHint:
-      "There are more pets here. Choose a category or a species, or move the search, to see them.",
+      "There are more pets than one search can show. Choosing a category or a species, or moving the search, may show others.",
     empty: "No pets in this area — widen the distance or create an alert.",
     widen: "Widen to {{distance}}",
     create: "Create an alert",

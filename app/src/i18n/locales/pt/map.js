@@ -14,6 +14,8 @@ export default {
   merged: "{{count}} pets: {{mix}}",
   pile: "{{count}} pets neste ponto",
   pileCut: "{{count}}+ pets neste ponto",
+  pileCutHint:
+    "A lista traz só os {{count}} mais recentes. Escolher uma categoria ou uma espécie pode mostrar os mais antigos.",
   distance: {
     label: "Distância da busca",
     less: "Diminuir a distância",
@@ -35,7 +37,7 @@ export default {
     saved: "Salvo {{age}}",
     partial: "Salvo {{age}}, podem faltar alguns",
     cappedHint:
-      "Há mais pets por aqui. Para vê-los, escolha uma categoria ou uma espécie, ou mova a busca.",
+      "Há mais pets do que cabe em uma busca. Escolher uma categoria ou uma espécie, ou mover a busca, pode mostrar outros.",
     empty: "Nenhum pet nesta área — aumente a distância ou crie um alerta.",
     widen: "Ampliar para {{distance}}",
     create: "Criar um alerta",
