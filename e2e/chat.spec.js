@@ -285,7 +285,7 @@ test("only an incoming request for a code or money is warned of, and text is cop
   await expect(page.getByTestId("send")).toBeDisabled();
 });
 
-test("a nearby alert is raised, and its tap opens the post", async ({
+test("a nearby alert is raised, and its tap opens the post, even while the app starts", async ({
   server,
   openApp,
 }) => {
@@ -300,6 +300,14 @@ test("a nearby alert is raised, and its tap opens the post", async ({
   });
   const page = await openApp(neighbour, { path: "chats" });
   const phone = await fakeNotifications(page);
+  // The socket opens at once, and the screens wait for their fonts.
+  let sendFonts;
+  const fontsMayCome = new Promise((resolve) => (sendFonts = resolve));
+  await page.route(/\.ttf/, (route) =>
+    fontsMayCome.then(() => route.continue()),
+  );
+  await page.reload({ waitUntil: "commit" });
+  await untilLive(page);
   const post = await publishPost(owner);
   await expect.poll(phone.shown).toEqual([
     {
@@ -308,6 +316,7 @@ test("a nearby alert is raised, and its tap opens the post", async ({
     },
   ]);
   await phone.tapLast();
+  sendFonts();
   await expect(page.getByText(post.description)).toBeVisible();
 });
 

@@ -3,6 +3,8 @@ import { createSignal } from "~/lib/signal";
 const STATES = { granted: "granted", default: "unasked" };
 const shown = new Map();
 const taps = createSignal();
+// A notification can be raised, and tapped, before the first screen is there to listen.
+let unheardTap = null;
 
 export const prepare = async () => {};
 
@@ -20,6 +22,7 @@ export async function show({ tag, title, body, data }) {
   notification.onclick = () => {
     window.focus();
     dismiss(tag);
+    unheardTap = data;
     taps.emit(data);
   };
   shown.set(tag, notification);
@@ -31,4 +34,12 @@ export async function dismiss(tag) {
 }
 
 export const dismissAll = () => Promise.all([...shown.keys()].map(dismiss));
-export const onTap = taps.on;
+
+export function onTap(listener) {
+  function take(data) {
+    unheardTap = null;
+    listener(data);
+  }
+  if (unheardTap) take(unheardTap);
+  return taps.on(take);
+}
