@@ -5,6 +5,7 @@ import { followAccount, openAccountId } from "~/storage/account";
 import { SERVER_URL } from "./address";
 import { probeServer, reportReachable, useConnection } from "./connection";
 import { currentToken, tokenRefused } from "./credentials";
+import { knownLineage, noteLineage } from "./lineage";
 import ServerError from "./ServerError";
 
 const ACK_TIMEOUT_MS = 10 * SECOND;
@@ -13,7 +14,8 @@ const socket = io(SERVER_URL, {
   autoConnect: false,
   transports: ["websocket"],
   reconnectionDelay: 500,
-  auth: (provide) => provide({ token: currentToken() }),
+  auth: (provide) =>
+    provide({ token: currentToken(), lineage: knownLineage() }),
 });
 
 /** Events may have been missed: after each connection and each return to the foreground. */
@@ -69,6 +71,7 @@ socket.on("connect", () => {
   if (useConnection.getState().online) resync.emit();
   else reportReachable(true);
 });
+socket.on("lineage", noteLineage);
 socket.on("disconnect", handleLoss);
 socket.on("connect_error", (error) =>
   error.data?.code === "unauthorized" ? tokenRefused.emit() : handleLoss(),

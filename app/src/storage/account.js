@@ -1,4 +1,4 @@
-import { accountPrefix } from "./keys";
+import { accountPrefix, COPY_KEYS } from "./keys";
 import {
   readRecord,
   readRecordsUnder,
@@ -74,6 +74,12 @@ export async function openAccount(userId) {
 export function closeAccount() {
   openUserId = null;
   parts.forEach((part) => part.close?.());
+}
+
+/** Leaves what exists only on the device, such as drafts and queued writes. */
+export async function eraseCopies(userId) {
+  for (const name of Object.values(COPY_KEYS))
+    await removeRecordsUnder(accountPrefix(userId) + name);
 }
 
 export async function eraseAccount(userId) {

@@ -9,21 +9,27 @@ export const DEVICE_KEYS = {
   language: "device/language",
 };
 
-/** Kept for each account, and erased when it signs out. A name ending in "/" starts many keys. */
-export const ACCOUNT_KEYS = {
-  user: "user",
-  centre: "centre",
+/** An account's copies of what the server holds. `lineage`, which vouches for the others, is last. */
+export const COPY_KEYS = {
   nearby: "nearby",
-  outbox: "outbox/",
-  drafts: "drafts/",
-  pickPurpose: "pick-purpose",
   blocks: "blocks",
   conversations: "conversations/",
   histories: "histories/",
   keptHistories: "kept-histories",
-  unsentTexts: "unsent-texts",
   posts: "posts/",
   ownPostsListed: "own-posts-listed",
+  lineage: "lineage",
+};
+
+/** Kept for each account, and erased when it signs out. A name ending in "/" starts many keys. */
+export const ACCOUNT_KEYS = {
+  user: "user",
+  centre: "centre",
+  outbox: "outbox/",
+  drafts: "drafts/",
+  pickPurpose: "pick-purpose",
+  unsentTexts: "unsent-texts",
+  ...COPY_KEYS,
 };
 
 export const accountPrefix = (userId) => `account/${userId}/`;

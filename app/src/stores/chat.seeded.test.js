@@ -1,14 +1,11 @@
-import fs from "node:fs";
-import os from "node:os";
-import path from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 import { startChatPhone } from "~/testing/chatPhone";
-import { holdsMessageAck, startFaultyProxy } from "~/testing/faultyProxy";
+import { holdsMessageAck } from "~/testing/faultyProxy";
 import { createMember } from "~/testing/members";
 import { publishAs } from "~/testing/ownPosts";
+import { startOwnServer } from "~/testing/ownServer";
 import { keptPhotosOf } from "~/testing/photoDevice";
 import { until } from "~/testing/until";
-import { spawnServer } from "../../../server/src/testing/process";
 
 const SEED = Number(process.env.CHAT_SEED ?? 1);
 const EACH = 1000;
@@ -16,10 +13,6 @@ const PHOTO_SHARE = 0.025;
 const APP_KILLS = 3;
 const SERVER_KILLS = 2;
 const MAX_WAITING = 25;
-const FAST_SERVER = path.join(
-  __dirname,
-  "../../../server/src/testing/serve-fast-clock.js",
-);
 
 /** Numbers from 0 to 1. The seed fixes what is sent and when a side dies; timing does the rest. */
 function seeded(seed) {
@@ -41,15 +34,11 @@ afterAll(async () => {
 });
 
 async function startBadNetwork() {
-  const dataDir = fs.mkdtempSync(path.join(os.tmpdir(), "lost-pet-map-"));
-  const env = { DATA_DIR: dataDir, CLOCK_START: Date.now() };
-  let server = await spawnServer(env, FAST_SERVER);
-  const proxy = await startFaultyProxy(server.origin);
-  cleanUps.push(async () => {
-    proxy.stop();
-    await server.stop();
-    fs.rmSync(dataDir, { recursive: true });
-  });
+  const { proxy, crash, stop } = await startOwnServer(
+    { CLOCK_START: Date.now() },
+    "testing/serve-fast-clock.js",
+  );
+  cleanUps.push(stop);
 
   const faults = { acksDropped: 0, cuts: 0 };
   const random = seeded(SEED);
@@ -59,12 +48,7 @@ async function startBadNetwork() {
     faults[fault] += 1;
     return "cut";
   }
-  async function crashServer() {
-    await server.stop("SIGKILL");
-    server = await spawnServer(env, FAST_SERVER);
-    proxy.target = server.origin;
-  }
-  return { proxy, judge, faults, crashServer };
+  return { proxy, judge, faults, crashServer: crash };
 }
 
 test(`2,000 messages through cuts, lost acknowledgements and crashes leave one history (seed ${SEED})`, async () => {

@@ -2,14 +2,15 @@ import { startChatPhone } from "~/testing/chatPhone";
 import { holdsMessageAck, startFaultyProxy } from "~/testing/faultyProxy";
 import { createMember } from "~/testing/members";
 import { publishAs } from "~/testing/ownPosts";
+import { startOwnServer } from "~/testing/ownServer";
 import { until } from "~/testing/until";
 
 const cleanUps = [];
-afterEach(() => cleanUps.splice(0).forEach((cleanUp) => cleanUp()));
+afterEach(() => Promise.all(cleanUps.splice(0).map((cleanUp) => cleanUp())));
 
 /** A member's phone behind a proxy of its own. */
 async function startSide(member, other, post, requesterId) {
-  const proxy = await startFaultyProxy(process.env.EXPO_PUBLIC_API_URL);
+  const proxy = await startFaultyProxy(member.http.defaults.baseURL);
   const side = {
     ...member,
     proxy,
@@ -47,10 +48,10 @@ async function startSide(member, other, post, requesterId) {
   });
 }
 
-async function startPair() {
+async function startPair(origin) {
   const [owner, finder] = [
-    await createMember("Owner"),
-    await createMember("Finder"),
+    await createMember("Owner", undefined, origin),
+    await createMember("Finder", undefined, origin),
   ];
   const post = await publishAs(owner);
   return {
@@ -61,8 +62,8 @@ async function startPair() {
 }
 
 /** The pair once the finder's "Hello" has reached the owner. */
-async function startTalking() {
-  const pair = await startPair();
+async function startTalking(origin) {
+  const pair = await startPair(origin);
   await pair.finder.send({ text: "Hello" });
   await until(() => expect(pair.owner.conversation().unreadCount).toBe(1));
   await pair.finder.settle();
@@ -209,4 +210,36 @@ test("a first message to a post that was resolved meanwhile is refused, and kept
       { payload: { text: "Too late" }, refusal: { code: "post_resolved" } },
     ]),
   );
+});
+
+test("after the server goes back to a backup, new messages show as unread, and a waiting one is sent", async () => {
+  const server = await startOwnServer();
+  const { owner, finder, post, id } = await startTalking(server.proxy.origin);
+  cleanUps.push(server.stop);
+  const knownPost = () => owner.app.usePosts.getState().posts[post.id];
+  await server.backUp();
+
+  await finder.send({ text: "Lost with the disk" });
+  await until(() => expect(owner.conversation().unreadCount).toBe(2));
+  owner.app.markRead(id, 2);
+  await owner.http.post(`/posts/${post.id}/status`, { status: "resolved" });
+  await owner.app.loadOwnPosts();
+  expect(knownPost().status).toBe("resolved");
+  await finder.settle();
+
+  owner.goOffline();
+  finder.goOffline();
+  await finder.send({ text: "I have her" });
+  await server.restore();
+  finder.goOnline();
+  await until(async () => {
+    const { data } = await owner.http.get(`/conversations/${id}`);
+    expect(data.lastMessage).toMatchObject({ seq: 2, text: "I have her" });
+  });
+  owner.goOnline();
+
+  await until(() => expect(owner.texts()).toEqual(["Hello", "I have her"]));
+  expect(owner.conversation().unreadCount).toBe(2);
+  await owner.app.loadOwnPosts();
+  expect(knownPost().status).toBe("open");
 });

@@ -4,6 +4,7 @@ import { create } from "zustand";
 import { shallow } from "zustand/shallow";
 import { api } from "~/network/api";
 import { currentToken, holdToken, tokenRefused } from "~/network/credentials";
+import { serverRestored } from "~/network/lineage";
 import { queueSignOut, sendSignOuts, unqueueSignOut } from "~/network/signOuts";
 import { catchUp, resync } from "~/network/socket";
 import { flushOutbox, useOutbox } from "~/outbox";
@@ -11,6 +12,7 @@ import {
   bindToAccount,
   closeAccount,
   eraseAccount,
+  eraseCopies,
   followAccount,
   openAccount,
   openAccountId,
@@ -148,6 +150,13 @@ async function refreshSession() {
 // A failure changes nothing: the next reconnect asks again.
 resync.on(() => refreshSession().catch(() => {}));
 resync.on(sendSignOuts);
+
+// No store lets an answer move it back, so they all start afresh.
+serverRestored.on(() => {
+  const userId = openAccountId();
+  leave({ phase: "starting" });
+  eraseCopies(userId).finally(restoreSession);
+});
 
 tokenRefused.on(() => {
   if (perhapsDeletedId && perhapsDeletedId === openAccountId())

@@ -44,6 +44,7 @@ export async function startChatPhone(member, origin, disk = new Map()) {
       require("~/stores/conversations"),
       require("~/stores/history"),
       require("~/stores/outgoing"),
+      require("~/stores/posts"),
       require("~/stores/session"),
     );
   });

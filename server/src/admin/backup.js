@@ -48,11 +48,18 @@ async function matchPhotos(file, { source, target, copied }) {
   }
 }
 
+/** So that apps notice when this snapshot is restored. */
+function dropLineage(file) {
+  const snapshot = new Database(file);
+  snapshot.exec("delete from lineage");
+  snapshot.close();
+}
+
 /** Makes a folder that works as a DATA_DIR, while the server goes on writing. */
 export async function backUp({ db, settings, resolvePath }, typedFolder) {
   if (settings.databaseUrl) {
     throw new Error(
-      "This command copies the embedded database only. With DATABASE_URL, run pg_dump and then copy the photo store.",
+      "This command copies the embedded database only. With DATABASE_URL, run pg_dump --exclude-table-data=lineage and then copy the photo store.",
     );
   }
   const folder = resolvePath(typedFolder);
@@ -73,6 +80,7 @@ export async function backUp({ db, settings, resolvePath }, typedFolder) {
     missing = await matchPhotos(unfinished, photos);
     if (missing.length === 0) break;
   }
+  dropLineage(unfinished);
   await fs.rename(unfinished, sqliteFile(folder));
 
   if (missing.length > 0) {

@@ -9,6 +9,7 @@ import { compileCheck } from "../plugins/validation.js";
 import { shareBetweenServers } from "./between-servers.js";
 import { createFloodGuard } from "./flood-guard.js";
 import { joinWrites } from "./joined-writes.js";
+import { announceLineage } from "./lineage.js";
 
 export const userRoom = (userId) => `user:${userId}`;
 export const sessionRoom = (sessionId) => `session:${sessionId}`;
@@ -55,6 +56,7 @@ export async function addRealtime(app) {
   if (app.settings.databaseUrl) await shareBetweenServers(app, io);
   io.engine.on("connection", joinWrites);
   addBroadcasts(app, io);
+  await announceLineage(app, io);
   const events = new Map();
   const overFloodLimit = createFloodGuard(app.clock);
   let unanswered = 0;

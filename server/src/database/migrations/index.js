@@ -3,6 +3,7 @@ import * as posts from "./002-posts.js";
 import * as chat from "./003-chat.js";
 import * as background from "./004-background.js";
 import * as map from "./005-map.js";
+import * as lineage from "./006-lineage.js";
 
 export const migrations = {
   "001-accounts": accounts,
@@ -10,4 +11,5 @@ export const migrations = {
   "003-chat": chat,
   "004-background": background,
   "005-map": map,
+  "006-lineage": lineage,
 };
