@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
 import { DAY, isOnMap, QUOTAS } from "@lost-pet-map/core";
 import { sql } from "kysely";
 import { eitherHasBlocked } from "../accounts/index.js";
@@ -10,6 +11,8 @@ import { findNeighbours } from "./neighbours.js";
 const ALERT_JOB = "nearby-alerts";
 // One lock for all alerts. Locking their users instead would hold up those users' chats.
 const ALERTS_LOCK = "nearby-alerts";
+// Chat waits for each of these commits, so they are small.
+const ALERTS_PER_COMMIT = 100;
 // Bounds what piles up for someone who never comes back.
 const PENDING_LIFETIME_MS = 30 * DAY;
 
@@ -17,7 +20,7 @@ const PENDING_LIFETIME_MS = 30 * DAY;
 export const queueNearbyAlerts = (app, trx, post) =>
   app.jobs.add(trx, ALERT_JOB, { postId: post.id });
 
-/** Stores an alert for each of these users who may still get one today. Gives their ids. */
+/** Stores an alert for each of these users who may still get one today. */
 async function raise(trx, post, userIds, now) {
   const { max, windowMs } = QUOTAS.nearbyAlerts;
   await lock(trx, ALERTS_LOCK);
@@ -38,7 +41,7 @@ async function raise(trx, post, userIds, now) {
     .select(sql`count(*)`.as("count"))
     .whereRef("userId", "=", "users.id")
     .where("raisedAt", ">", now - windowMs);
-  const raised = await trx
+  await trx
     .insertInto("nearbyAlerts")
     .columns(["userId", "postId", "raisedAt"])
     .expression(
@@ -59,9 +62,7 @@ async function raise(trx, post, userIds, now) {
         .where(alertsToday, "<", max),
     )
     .onConflict((conflict) => conflict.doNothing())
-    .returning("userId")
     .execute();
-  return raised.map((alert) => alert.userId);
 }
 
 /** Marks these users' pending alerts as delivered, and gives the events for those that still matter. */
@@ -113,7 +114,7 @@ export function alertNeighbours(app) {
   const deliver = app.onEveryServer("alerts-raised", deliverHere);
   io.on("connection", (socket) => deliverHere([socket.data.userId]));
 
-  // Each job takes one page and queues the next, so that chat runs in between.
+  // Each job takes one page and queues the next. A page that is repeated alerts nobody twice.
   jobs.define(ALERT_JOB, async ({ postId, after }) => {
     const post = await db
       .selectFrom("posts")
@@ -123,11 +124,14 @@ export function alertNeighbours(app) {
     if (!post || !isOnMap(post)) return;
 
     const { userIds, next } = await findNeighbours(db, post, after);
-    if (userIds.length === 0 && !next) return;
-    const alerted = await db.transaction().execute(async (trx) => {
-      if (next) await jobs.add(trx, ALERT_JOB, { postId, after: next });
-      return raise(trx, post, userIds, app.clock());
-    });
-    await deliver(alerted);
+    for (let at = 0; at < userIds.length; at += ALERTS_PER_COMMIT) {
+      const some = userIds.slice(at, at + ALERTS_PER_COMMIT);
+      await nextTurn();
+      await db
+        .transaction()
+        .execute((trx) => raise(trx, post, some, app.clock()));
+    }
+    if (userIds.length > 0) await deliver(userIds);
+    if (next) await jobs.add(db, ALERT_JOB, { postId, after: next });
   });
 }

@@ -8,7 +8,7 @@ import {
 import { sql } from "kysely";
 
 // A page holds the event loop for a few milliseconds, whether its homes are in reach or not.
-export const NEIGHBOUR_PAGE = 400;
+export const NEIGHBOUR_PAGE = 800;
 export const HOMES_READ_PER_PAGE = 4000;
 
 // A little generous, since the exact distance has the last word.
