@@ -10,6 +10,7 @@ import {
   slideTo,
   summary,
 } from "./support/map.js";
+import { goOffline } from "./support/network.js";
 
 /** Holds each search back until the test lets it through with `await held[radiusKm]()`. */
 async function holdSearches(page) {
@@ -76,7 +77,7 @@ test("a failure is not an empty area, and offline the saved pins can still be fi
   await button(page, "Retry").click();
   await expect(pins(page)).toHaveCount(2);
 
-  await page.context().setOffline(true);
+  await goOffline(page);
   await expect(page.getByTestId("offline-bar")).toBeVisible();
   await expect(summary(page)).toHaveText(
     /^2 pets within 25\skmSaved (just now|1 min ago)$/,
