@@ -61,5 +61,13 @@ for (const release of listReleases()) {
         { text: holds.queuedMessage },
       ]);
     }).toPass({ timeout: 30_000 });
+
+    // An upgrade is no restore, after which the device would drop its copies.
+    const key = Object.keys(storage.records).find((name) =>
+      name.endsWith("/lineage"),
+    );
+    expect(await page.evaluate((name) => localStorage[name], key)).toBe(
+      storage.records[key],
+    );
   });
 }

@@ -2,6 +2,7 @@
 // Every later release must open it: see server/checks/upgrade.test.js and e2e/upgrade.spec.js.
 import fs from "node:fs";
 import { runAdminCommand } from "../server/src/admin/index.js";
+import { connect } from "../server/src/database/index.js";
 import { fixturePath } from "../server/src/testing/releases.js";
 import { startServer } from "../server/src/testing/server.js";
 import { fillDevice } from "./fixtures/device.js";
@@ -10,6 +11,14 @@ import { announce, inRoot } from "./steps/run.js";
 
 const { version } = JSON.parse(fs.readFileSync(inRoot("package.json")));
 announce(`Making the fixtures of ${version}`);
+
+/** A backup leaves it out, and the device would then take an upgrade for a restore. */
+async function copyLineage(db, dataDir) {
+  const rows = await db.selectFrom("lineage").selectAll().execute();
+  const copy = connect({ dataDir });
+  await copy.insertInto("lineage").values(rows).execute();
+  await copy.destroy();
+}
 
 let stop;
 const server = await startServer(
@@ -26,6 +35,7 @@ try {
   await runAdminCommand(["backup", fixturePath(version, "data")], {
     DATA_DIR: server.app.settings.dataDir,
   });
+  await copyLineage(server.app.db, fixturePath(version, "data"));
   const write = (name, value) =>
     fs.writeFileSync(
       fixturePath(version, name),
